@@ -1,0 +1,57 @@
+import { clsx } from 'clsx';
+import { router, usePathname } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AccountButtons } from '@/shell/AccountButtons';
+import { homeOf } from '@/shell/destinations';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useIsWide } from './useIsWide';
+
+export type ScreenHeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** A tab's first screen has a large title and the way to Profile, and no Back button. */
+  root?: boolean;
+  actions?: ReactNode;
+  onBack?: () => void;
+};
+
+/** A screen's title with its buttons. */
+export function ScreenHeader({ title, subtitle, root, actions, onBack }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const pathname = usePathname();
+  // A screen that a link opened has nothing behind it.
+  const goBack = () => (router.canGoBack() ? router.back() : router.replace(homeOf(pathname)));
+
+  return (
+    <View className={clsx('flex-row items-center gap-3 px-4', isWide ? 'pb-4 pt-7' : 'py-3')}>
+      {!root && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack ?? goBack} />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
+        <View className={root ? 'min-w-[140px] flex-1' : 'min-w-[96px] flex-1'}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={root || isWide ? 'display' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View className="flex-row items-center gap-[8px]">
+          {actions}
+          {root && <AccountButtons />}
+        </View>
+      </View>
+    </View>
+  );
+}

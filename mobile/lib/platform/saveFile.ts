@@ -1,0 +1,12 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export type TextFile = { name: string; mimeType: string; text: string };
+
+/** Offers a file through the share sheet, from which it can be saved or sent. */
+export async function saveFile({ name, mimeType, text }: TextFile) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}

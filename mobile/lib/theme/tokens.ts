@@ -1,0 +1,71 @@
+const light = {
+  page: '#FAF9FA',
+  surface: '#FFFFFF',
+  sunken: '#F2EFF2',
+  line: '#E8E4E8',
+  outline: '#918891',
+  ink: '#1B141A',
+  muted: '#675F67',
+  accent: '#B0215F',
+  'accent-tint': '#FCECF3',
+  'on-accent': '#FFFFFF',
+  success: '#0B6E4A',
+  'success-tint': '#E4F6ED',
+  warning: '#8A4B00',
+  'warning-tint': '#FDF1D8',
+  danger: '#B72222',
+  'danger-tint': '#FDEBEA',
+  info: '#1B5CA8',
+  'info-tint': '#E8F1FC',
+};
+
+export type ColorName = keyof typeof light;
+export type Palette = Record<ColorName, string>;
+
+const dark: Palette = {
+  page: '#121013',
+  surface: '#1C191E',
+  sunken: '#28242B',
+  line: '#322D35',
+  outline: '#766D78',
+  ink: '#F5F1F4',
+  muted: '#ABA2AB',
+  accent: '#F58CB8',
+  'accent-tint': '#3A1B29',
+  'on-accent': '#1F0A14',
+  success: '#6FD7A8',
+  'success-tint': '#142F25',
+  warning: '#F3C06A',
+  'warning-tint': '#352810',
+  danger: '#FB9A92',
+  'danger-tint': '#3C1B1A',
+  info: '#8EBEF7',
+  'info-tint': '#16283F',
+};
+
+export const palettes = { light, dark };
+
+/** Series colours in the order of use. Neighbours differ in hue for colour-blind readers too. */
+export const chartColors = {
+  light: ['#B0215F', '#1F7FB8', '#B36B00', '#12805C', '#7451C8'],
+  dark: ['#F58CB8', '#6FBDF0', '#F3C06A', '#6FD7A8', '#B9A2F5'],
+} as const;
+
+/** Colours that stay the same in the dark theme. */
+export const fixedColors = { black: '#000000', white: '#FFFFFF', scrim: '#0D080C80' };
+
+export const fonts = {
+  regular: 'IBMPlexSans_400Regular',
+  medium: 'IBMPlexSans_500Medium',
+  semibold: 'IBMPlexSans_600SemiBold',
+};
+
+export const radii = { input: 12, panel: 16, card: 20, sheet: 24 };
+
+export const shadows = {
+  raised: { boxShadow: '0 1px 3px #1B141A1F' },
+  floating: { boxShadow: '0 8px 28px #1B141A33' },
+};
+
+/** The window width from which the channel side is a back office. */
+export const WIDE_FROM = 900;

@@ -1,0 +1,12 @@
+import type { CardTheme } from '@pipfold/domain/channels/model';
+import { useColorScheme } from 'react-native';
+import { cardThemes } from './cardThemes';
+import { chartColors, palettes } from './tokens';
+
+export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const useColors = () => palettes[useScheme()];
+
+export const useChartColors = () => chartColors[useScheme()];
+
+export const useCardColors = (theme: CardTheme) => cardThemes[useScheme()][theme];
