@@ -1,8 +1,12 @@
+import { refusalOf } from '@pipfold/domain/fields';
 import { t } from 'i18next';
 import type { z } from 'zod';
+import { errorText } from '../api/errorText';
 
 /** A plain sentence for a failed check that brought no message of its own. */
 export function issueText(issue: z.core.$ZodRawIssue): string {
+  const refusal = refusalOf(issue);
+  if (refusal) return errorText(refusal);
   if (issue.code === 'invalid_value') return t('common.invalid.choice');
   if ((issue.input ?? '') === '') return t('common.invalid.required');
 

@@ -1,0 +1,1 @@
+export { OfficeTabs as default } from '@/shell/OfficeTabs';
