@@ -1,0 +1,3 @@
+import type { Area } from '../core/handler';
+
+export const audiences = { handlers: {} } satisfies Area;

@@ -1,0 +1,3 @@
+import type { Area } from '../core/handler';
+
+export const campaigns = { handlers: {} } satisfies Area;

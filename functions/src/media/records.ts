@@ -1,0 +1,3 @@
+export interface MediaFile {
+  channelId: string;
+}
