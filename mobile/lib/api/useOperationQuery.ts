@@ -1,0 +1,26 @@
+import type { InputOf, OperationName } from '@pipfold/domain/operations';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { queryKeys } from '../data/queryKeys';
+import { callOperation } from './callOperation';
+
+interface Options {
+  /** Shows the last answer while the next one loads. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+}
+
+/** A TanStack query for an operation that only reads. It waits while `input` is null. */
+export function useOperationQuery<Name extends OperationName>(
+  name: Name,
+  input: InputOf<Name> | null,
+  { keepPrevious, ...options }: Options = {},
+) {
+  return useQuery({
+    ...options,
+    queryKey: queryKeys.operation(name, input),
+    queryFn: input ? () => callOperation(name, input) : skipToken,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
+  });
+}

@@ -1,0 +1,13 @@
+import type { OperationName } from '@pipfold/domain/operations';
+import type { ListRead, Read } from './specs';
+
+/** Every query key. A key is made of what is asked for, so equal requests share one cache entry. */
+export const queryKeys = {
+  once: (read: Read | null) => ['once', read] as const,
+  live: (read: Read | null) => ['live', read] as const,
+  pages: (read: ListRead | null) => ['pages', read] as const,
+  operation: (name: OperationName, input: unknown) => ['operation', name, input] as const,
+  operationPages: (name: OperationName, input: unknown) => ['operationPages', name, input] as const,
+};
+
+export const isLiveKey = (queryKey: readonly unknown[]) => queryKey[0] === 'live';

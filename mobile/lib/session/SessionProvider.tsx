@@ -1,0 +1,58 @@
+import { focusManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactNode } from 'react';
+import { createQueryClient } from '../data/queryClient';
+import { syncClock } from '../data/useNow';
+import { useOnline } from '../data/useOnline';
+import { loadBackend } from '../firebase/load';
+import { accountCache, wipeAccountCache } from './accountCache';
+import { useSession } from './useSession';
+
+type Props = { children: ReactNode };
+
+function adoptUser(userId: string | null) {
+  const previous = useSession.getState().userId;
+  if (userId === previous) return;
+  useSession.setState({ userId, channelId: null });
+  if (previous) void wipeAccountCache(previous);
+}
+
+function useFirebaseSession() {
+  const online = useOnline();
+  useEffect(() => {
+    // A browser that is offline cannot fetch Firebase's code. This runs again when it reconnects.
+    const watching = loadBackend().then(
+      (backend) => backend.watchUserId(adoptUser),
+      () => null,
+    );
+    void syncClock();
+    const stopSyncing = focusManager.subscribe((focused) => void (focused && syncClock()));
+    return () => {
+      stopSyncing();
+      void watching.then((stop) => stop?.());
+    };
+  }, [online]);
+}
+
+function AccountScope({ userId, children }: Props & { userId: string | null }) {
+  const [client] = useState(createQueryClient);
+  const [persistOptions] = useState(() => accountCache(userId));
+  useEffect(() => () => client.clear(), [client]);
+
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
+
+/** Gives each account a cache of its own, and starts everything below afresh when the account changes. */
+export function SessionProvider({ children }: Props) {
+  const userId = useSession((session) => session.userId);
+  useFirebaseSession();
+  return (
+    <AccountScope key={userId} userId={userId}>
+      {children}
+    </AccountScope>
+  );
+}
