@@ -1,4 +1,6 @@
-import type { Instant } from '../time';
+import { HOUR, type Instant } from '../time';
+
+export const STAFF_LIMITS = { teamSize: 100, openInvites: 20, inviteLifetime: 48 * HOUR } as const;
 
 export interface StaffRole {
   id: string;
