@@ -2,27 +2,33 @@ import type { CardTheme } from '@pipfold/domain/channels/model';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { fixedColors } from '@/lib/theme/tokens';
+import { fixedColors, radii } from '@/lib/theme/tokens';
 import { useCardColors } from '@/lib/theme/useColors';
 
 const FOLD = 32;
 // The corner overlaps the two slabs beside it, so that no seam shows.
 const CORNER = FOLD + 4;
 
-type Props = { theme: CardTheme; children: ReactNode };
+type Props = {
+  theme: CardTheme;
+  /** Squares off the foot of a card that runs on behind another. */
+  tucked?: boolean;
+  children: ReactNode;
+};
 
 /** The shape of every Pipfold card. The corner is really cut away, so it sits on any ground. */
-export function FoldedCard({ theme, children }: Props) {
+export function FoldedCard({ theme, tucked, children }: Props) {
   const { face } = useCardColors(theme);
+  const foot = tucked ? 0 : radii.card;
   return (
     <View>
       <View
-        className="absolute bottom-0 left-0 top-0 rounded-l-card"
-        style={{ right: FOLD, backgroundColor: face }}
+        className="absolute bottom-0 left-0 top-0 rounded-tl-card"
+        style={{ right: FOLD, borderBottomLeftRadius: foot, backgroundColor: face }}
       />
       <View
-        className="absolute bottom-0 left-1/2 right-0 rounded-br-card"
-        style={{ top: FOLD, backgroundColor: face }}
+        className="absolute bottom-0 left-1/2 right-0"
+        style={{ top: FOLD, borderBottomRightRadius: foot, backgroundColor: face }}
       />
       <View aria-hidden className="absolute right-0 top-0">
         <Svg width={CORNER} height={CORNER}>

@@ -10,6 +10,7 @@ const VARIANTS = {
   secondary: { box: 'border border-line bg-surface', tone: 'ink' },
   tinted: { box: 'bg-accent-tint', tone: 'accent' },
   ghost: { box: 'bg-transparent', tone: 'accent' },
+  contrast: { box: 'bg-ink', tone: 'on-accent' },
   danger: { box: 'bg-danger', tone: 'on-accent' },
   success: { box: 'bg-success', tone: 'on-accent' },
 } as const;

@@ -7,7 +7,6 @@ import {
   type FieldValues,
   type RefCallBack,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 export type FormBinding<Values extends FieldValues, Name extends FieldPath<Values>, Output> = {
   control: Control<Values, unknown, Output>;
@@ -30,16 +29,13 @@ type Props<Values extends FieldValues, Name extends FieldPath<Values>, Output> =
   children: (field: BoundInput<FieldPathValue<Values, Name>>) => ReactNode;
 };
 
-/** Binds any input to a field of a form. An error message that is a locale key is translated. */
+/** Binds any input to a field of a form. */
 export function FormField<Values extends FieldValues, Name extends FieldPath<Values>, Output>({
   control,
   name,
   children,
 }: Props<Values, Name, Output>) {
-  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, onBlur, ref } = field;
-  const message = fieldState.error?.message;
-  const error = message && t(message, { defaultValue: message });
-  return children({ value, onChange, onBlur, ref, error });
+  return children({ value, onChange, onBlur, ref, error: fieldState.error?.message });
 }

@@ -1,6 +1,6 @@
-import { DAY, HOUR, MINUTE, wallClock } from '@pipfold/domain/time';
+import { DAY, HOUR, MINUTE } from '@pipfold/domain/time';
 import { t } from 'i18next';
-import { deviceLocale, deviceTimeZone } from './locale';
+import { deviceLocale } from './locale';
 
 /** Building a formatter is slow on Hermes, so each style keeps one for each zone. */
 function style(options: Intl.DateTimeFormatOptions, locale = deviceLocale) {
@@ -36,9 +36,6 @@ export const formatMonth = (month: number) => monthName(Date.UTC(2000, month - 1
 /** Sunday is 0, as was 1 January 2023. */
 export const formatWeekday = (weekday: number) =>
   weekdayName(Date.UTC(2023, 0, 1 + weekday), 'UTC');
-
-export const dayOf = (instant: number, timeZone = deviceTimeZone()) =>
-  wallClock(instant, timeZone).day;
 
 /** The 'HH:mm' of an instant. */
 export const clockOf = style({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }, 'en-GB');

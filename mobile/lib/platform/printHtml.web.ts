@@ -1,7 +1,9 @@
+import type { PrintablePage } from './printHtml';
+
 let frame: HTMLIFrameElement | undefined;
 
 /** Opens the print dialog for a page of its own, where expo-print would print the app. */
-export async function printHtml(html: string) {
+export async function printHtml({ html }: PrintablePage) {
   frame?.remove();
   const page = document.createElement('iframe');
   frame = page;

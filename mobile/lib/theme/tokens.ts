@@ -64,6 +64,7 @@ export const radii = { input: 12, panel: 16, card: 20, sheet: 24 };
 
 export const shadows = {
   raised: { boxShadow: '0 1px 3px #1B141A1F' },
+  stacked: { boxShadow: '0 -2px 8px #1B141A47' },
   floating: { boxShadow: '0 8px 28px #1B141A33' },
 };
 

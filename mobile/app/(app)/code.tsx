@@ -1,0 +1,1 @@
+export { MemberCodeScreen as default } from '@/customer/wallet/MemberCodeScreen';
