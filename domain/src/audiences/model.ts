@@ -1,12 +1,22 @@
 import type { Tier } from '../members/model';
 import type { Day, Instant } from '../time';
 
+export const AUDIENCE_LIMITS = {
+  /** With three tiers, this makes the 30 alternatives that one Firestore query can hold. */
+  tags: 10,
+  days: 730,
+  recipients: 100_000,
+  saved: 30,
+  nameLength: 40,
+} as const;
+
 /** Any of the tags, any of the tiers, and all kinds of filter together. */
 export interface MemberFilter {
   tags?: string[];
   tiers?: Tier[];
   /** Joined on this channel day or later. */
   joinedAfter?: Day;
+  /** Someone who never visited is inactive since joining. */
   inactiveDays?: number;
   visitedWithinDays?: number;
 }
@@ -20,4 +30,13 @@ export interface SavedAudience {
   name: string;
   filter: MemberFilter;
   createdAt: Instant;
+}
+
+/** Who an audience would reach at this moment. */
+export interface AudienceSize {
+  count: number;
+  /** All active members. */
+  total: number;
+  /** A few of those counted. */
+  names: string[];
 }

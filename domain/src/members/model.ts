@@ -33,11 +33,43 @@ export interface Member extends MembershipCore {
   lastActiveAt: Instant;
 }
 
-/** The tags that a channel has in use. Its id is the channel's. */
+/** A tag that is being renamed on every member, or with `to` null taken off them. */
+export interface Retagging {
+  from: string;
+  to: string | null;
+}
+
+/** The tags that a channel has made. Its id is the channel's. */
 export interface ChannelTags {
   id: string;
   channelId: string;
   tags: string[];
+  retagging?: Retagging;
+}
+
+export const MEMBER_LIMITS = {
+  page: 60,
+  /** How many members one search reads before it asks whether to go on. */
+  scanned: 480,
+  selected: 500,
+  searchLength: 60,
+  noteLength: 500,
+} as const;
+
+/** What the member list shows of a member. */
+export type ListedMember = Omit<Member, 'searchKeys' | 'note'>;
+
+/** Where a page of members ended: the last one's sort values and id. */
+export interface MemberCursor {
+  values: number[];
+  id: string;
+}
+
+export interface MemberPage {
+  members: ListedMember[];
+  next: MemberCursor | null;
+  /** How many match in all. Only the first page of a list without a search has it. */
+  count: number | null;
 }
 
 export const cardOf = (channel: Channel): Membership['channel'] => ({

@@ -1,9 +1,50 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { audienceSchema } from '../audiences/schema';
+import { id, line, paragraphs } from '../fields';
 import { operation } from '../operation';
+import { tag, tier } from './fields';
+import { MEMBER_LIMITS, type MemberPage } from './model';
+import { TAG_LIMITS } from './tags';
+
+const atChannel = z.object({ channelId: id });
+const someTags = z.array(tag).max(TAG_LIMITS.perMember).default([]);
+
+export const tagForm = z.object({ tag });
+
+export const noteForm = z.object({ note: paragraphs(0, MEMBER_LIMITS.noteLength) });
 
 export const memberOperations = {
-  'members.join': operation('signedIn', z.object({ channelId: id })).returning<{
-    memberNo: string;
-  }>(),
+  'members.join': operation('signedIn', atChannel).returning<{ memberNo: string }>(),
+  'members.leave': operation('signedIn', atChannel),
+
+  'members.list': operation(
+    'team',
+    atChannel.extend({
+      audience: audienceSchema,
+      search: line(0, MEMBER_LIMITS.searchLength).default(''),
+      after: z
+        .object({ values: z.array(z.number()).max(2), id })
+        .nullable()
+        .default(null),
+    }),
+  ).returning<MemberPage>(),
+  /** Changes all of these members or none. Any who have left meanwhile are passed over. */
+  'members.update': operation(
+    'owner',
+    atChannel.extend({
+      userIds: z.array(id).min(1).max(MEMBER_LIMITS.selected),
+      addTags: someTags,
+      removeTags: someTags,
+      tier: tier.optional(),
+    }),
+  ).returning<{ count: number }>(),
+  'members.saveNote': operation('owner', noteForm.extend({ channelId: id, userId: id })),
+
+  'members.countTags': operation(
+    'owner',
+    atChannel.extend({ tags: z.array(tag).max(TAG_LIMITS.perChannel) }),
+  ).returning<{ tag: string; count: number }[]>(),
+  /** Renaming to a tag that exists merges the two. */
+  'members.renameTag': operation('owner', atChannel.extend({ from: tag, to: tag })),
+  'members.deleteTag': operation('owner', atChannel.extend({ tag })),
 };

@@ -19,7 +19,7 @@ type MemberChanges = Partial<
 export function updateMember(work: Work, member: Member, changes: MemberChanges): Member {
   const all = {
     ...changes,
-    ...(changes.displayName && { searchKeys: searchKeysOf(changes.displayName) }),
+    ...(changes.displayName && { searchKeys: searchKeysOf({ ...member, ...changes }) }),
     ...('lastVisitAt' in changes && { lastActiveAt: changes.lastVisitAt ?? member.joinedAt }),
   };
   work.update(work.db.members.doc(member.id), all);
@@ -53,7 +53,7 @@ async function createMember(work: Work, channel: Channel, user: User) {
   const member: Member = {
     ...core,
     displayName: user.displayName,
-    searchKeys: searchKeysOf(user.displayName),
+    searchKeys: searchKeysOf({ displayName: user.displayName, memberNo: core.memberNo }),
     tags: [],
     note: '',
     lastActiveAt: work.now,

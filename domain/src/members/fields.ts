@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { TIERS } from './model';
+import { TAG_LIMITS, tagOf } from './tags';
+
+export const tag = z.string().overwrite(tagOf).min(1).max(TAG_LIMITS.length);
+
+export const tier = z.enum(TIERS);

@@ -1,0 +1,46 @@
+import { criteriaOf, type Criteria } from '@pipfold/domain/audiences/criteria';
+import type { Audience } from '@pipfold/domain/audiences/model';
+import type { Channel } from '@pipfold/domain/channels/model';
+import type { Context } from '../core/context';
+import { startOfDay } from '../core/zones';
+
+export type ChannelZone = Pick<Channel, 'id' | 'timeZone'>;
+
+export type SortField = 'lastVisitAt' | 'lastActiveAt' | 'joinedAt';
+
+export const criteriaFor = ({ now }: Context, { timeZone }: ChannelZone, audience: Audience) =>
+  criteriaOf(audience, now, (day) => startOfDay(day, timeZone));
+
+export const activeMembers = ({ db }: Context, channelId: string) =>
+  db.members.where('channelId', '==', channelId).where('status', '==', 'active');
+
+// The two fields are equal for anyone who has visited, so one of them can carry both bounds.
+function recencyFieldOf({ visitedAfter, lastActiveBy }: Criteria) {
+  if (visitedAfter !== null) return 'lastVisitAt';
+  return lastActiveBy === null ? null : 'lastActiveAt';
+}
+
+/**
+ * The one query for an audience: the member list, the live count and Publish all run it.
+ * It always names the tiers and ends on the join date, so six indexes serve all 32 combinations.
+ */
+export function audienceQuery(context: Context, channel: ChannelZone, audience: Audience) {
+  const criteria = criteriaFor(context, channel, audience);
+  const { tags, tiers, joinedFrom, lastActiveBy, visitedAfter } = criteria;
+  const recency = recencyFieldOf(criteria);
+  const sortedBy: SortField[] = recency ? [recency, 'joinedAt'] : ['joinedAt'];
+
+  let query = activeMembers(context, channel.id).where('tier', 'in', tiers);
+  if (tags) query = query.where('tags', 'array-contains-any', tags);
+  if (joinedFrom !== null) query = query.where('joinedAt', '>=', joinedFrom);
+  if (recency && visitedAfter !== null) query = query.where(recency, '>', visitedAfter);
+  if (recency && lastActiveBy !== null) query = query.where(recency, '<=', lastActiveBy);
+  for (const field of sortedBy) query = query.orderBy(field, 'desc');
+  return { query, sortedBy };
+}
+
+/** Billed as one read for each thousand members counted. */
+export async function countAudience(context: Context, channel: ChannelZone, audience: Audience) {
+  const { query } = audienceQuery(context, channel, audience);
+  return (await query.count().get()).data().count;
+}
