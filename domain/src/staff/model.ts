@@ -14,3 +14,10 @@ export interface StaffRole {
   ownershipOffered: boolean;
   invitedAt: Instant;
 }
+
+/** A link that puts the first person who accepts it on the team. */
+export interface StaffInvite {
+  token: string;
+  url: string;
+  expiresAt: Instant;
+}

@@ -1,0 +1,32 @@
+import { requireOpen } from '@pipfold/domain/channels/requireOpen';
+import { refuse } from '@pipfold/domain/refusals';
+import type { ChannelCall, Handler } from '../core/handler';
+import { transactWithoutLocks } from '../core/transact';
+import type { Work } from '../core/work';
+import { deliver } from '../inbox/deliver';
+import { enrol } from '../members/membership';
+import { guestOf } from './guest';
+import { holderOf } from './scan';
+
+async function enrolAndTell(work: Work, { channel, role }: ChannelCall, userId: string) {
+  const user = (await work.get(work.db.users.doc(userId))) ?? refuse('codeUnknown');
+  await deliver(work, [
+    {
+      userId,
+      key: `added_${channel.id}`,
+      channel,
+      ref: { kind: 'added', id: channel.id },
+      title: `You're now a member of ${channel.name}`,
+      body: "Your code was scanned at the till. If that wasn't you, leave and reset your code.",
+    },
+  ]);
+  return enrol(work, channel, user, role.cashierId);
+}
+
+/** Enrols the holder of a scanned member QR. Doing it again changes nothing. */
+export const addMember: Handler<'counter.addMember'> = (call, { memberCode }) =>
+  transactWithoutLocks(call, async (work) => {
+    requireOpen(call.channel);
+    const { userId, member } = await holderOf(work, call, memberCode);
+    return guestOf(work, call, member ?? (await enrolAndTell(work, call, userId)));
+  });

@@ -1,0 +1,66 @@
+import { heldId } from '@pipfold/domain/ids';
+import { refuse } from '@pipfold/domain/refusals';
+import type { StaffRole } from '@pipfold/domain/staff/model';
+import type { Handler } from '../core/handler';
+import { once } from '../core/once';
+import { transact } from '../core/transact';
+import type { Work } from '../core/work';
+import { deliver } from '../inbox/deliver';
+import { invitesOf } from './invites';
+import { roleRef, staffOf } from './team';
+
+const offerKey = (channelId: string) => `ownership_${channelId}`;
+
+function closeOffer(work: Work, { channelId, userId }: StaffRole) {
+  work.update(roleRef(work, channelId, userId), { ownershipOffered: false });
+  work.delete(work.db.notifications.doc(heldId(userId, offerKey(channelId))));
+}
+
+export const offerOwnership: Handler<'staff.offerOwnership'> = (call, { channelId, userId }) =>
+  transact(call, async (work) => {
+    const channel = await work.get(work.db.channels.doc(channelId));
+    // An earlier offer may have been accepted since this request was admitted.
+    if (channel?.ownerId !== call.userId) refuse('notAllowed');
+
+    const [holder] = await work.query(
+      staffOf(work, channelId).where('ownershipOffered', '==', true),
+    );
+    if (holder?.userId === userId) return;
+    if (holder) closeOffer(work, holder);
+    if (userId === null) return;
+
+    const ref = roleRef(work, channelId, userId);
+    if ((await work.get(ref))?.role !== 'staff') refuse('notOnTeam');
+    work.update(ref, { ownershipOffered: true });
+    await deliver(work, [
+      {
+        userId,
+        key: offerKey(channelId),
+        channel,
+        ref: { kind: 'ownershipOffered', id: channelId },
+        title: `${channel.name} can be yours`,
+        body: 'The owner wants to transfer this channel to you. Accept or decline in Profile.',
+      },
+    ]);
+  });
+
+export const answerOffer: Handler<'staff.answerOffer'> = (call, { channelId, accept }) =>
+  transact(
+    call,
+    once(call, async (work) => {
+      const ref = roleRef(work, channelId, call.userId);
+      const role = await work.get(ref);
+      if (!role?.ownershipOffered) refuse('transferNotOffered');
+      closeOffer(work, role);
+      if (!accept) return;
+
+      const channelRef = work.db.channels.doc(channelId);
+      const { ownerId } = (await work.get(channelRef)) ?? refuse('notFound');
+      work.update(channelRef, { ownerId: call.userId });
+      work.update(ref, { role: 'owner' });
+      work.update(roleRef(work, channelId, ownerId), { role: 'staff' });
+      // The last owner knows these links, and could come back by one after being removed.
+      for (const { token } of await invitesOf(work, channelId))
+        work.delete(work.db.links.doc(token));
+    }),
+  );

@@ -1,0 +1,31 @@
+import { refuse } from '@pipfold/domain/refusals';
+import { stampCardForm } from '@pipfold/domain/stamps/draft';
+import { faceOf, STAMP_LIMITS } from '@pipfold/domain/stamps/model';
+import type { KindRules } from '../campaigns/kindRules';
+import { parseOrRefuse } from '../core/dispatch';
+import { liveCardsOf } from './queries';
+
+/** A stamp card is live from Publish until its owner ends it. */
+export const stampCardKind: KindRules<'stampCard'> = {
+  async plan(call, draft) {
+    const card = parseOrRefuse(stampCardForm, draft);
+    const live = await liveCardsOf(call, call.channel.id).count().get();
+    if (live.data().count >= STAMP_LIMITS.liveCards) {
+      refuse('limitReached', { limit: STAMP_LIMITS.liveCards });
+    }
+
+    return {
+      title: card.title,
+      window: { startsAt: call.now, endsAt: null },
+      create: (work, content) =>
+        work.create(work.db.stampCards.doc(content.id), {
+          ...content,
+          ...faceOf(card),
+          expiryDays: card.expiryDays,
+          status: 'live',
+        }),
+    };
+  },
+
+  setStatus: (work, { id }, status) => work.update(work.db.stampCards.doc(id), { status }),
+};
