@@ -6,6 +6,7 @@ import { campaignOperations } from './campaigns/operations';
 import { channelOperations } from './channels/operations';
 import { counterOperations } from './counter/operations';
 import { couponOperations } from './coupons/operations';
+import { erasureOperations } from './erasure/operations';
 import { inboxOperations } from './inbox/operations';
 import { linkOperations } from './links/operations';
 import { mediaOperations } from './media/operations';
@@ -25,6 +26,7 @@ export const operations = {
   ...channelOperations,
   ...counterOperations,
   ...couponOperations,
+  ...erasureOperations,
   ...inboxOperations,
   ...linkOperations,
   ...mediaOperations,

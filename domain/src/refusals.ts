@@ -21,6 +21,7 @@ export type RefusalCode =
   // Channels and staff
   | 'channelSuspended'
   | 'placeRequired'
+  | 'tooManyChannels'
   | 'nameMismatch'
   | 'tierOrder'
   | 'linkInvalid'
@@ -33,6 +34,7 @@ export type RefusalCode =
   | 'memberLeft'
   | 'memberNumberUnknown'
   | 'tooManyTags'
+  | 'tagChanging'
   | 'notEnoughPoints'
   // Campaigns
   | 'audienceEmpty'
@@ -41,6 +43,8 @@ export type RefusalCode =
   | 'publicCannotBeMeasured'
   | 'publicNeedsAllMembers'
   | 'notDraft'
+  | 'tooManyDrafts'
+  | 'tooManyPublicPips'
   | 'notScheduled'
   | 'notLive'
   | 'endsBeforeStart'
@@ -48,12 +52,15 @@ export type RefusalCode =
   | 'extendOnly'
   | 'couponUnavailable'
   | 'couponNotPublic'
+  | 'couponAttached'
+  | 'couponNotForAll'
   | 'couponOutOfReach'
   | 'imageTooLarge'
   | 'imageUnreadable'
   // Coupons
   | 'percentInvalid'
   | 'amountInvalid'
+  | 'itemRequired'
   | 'amountTooPrecise'
   | 'amountAmbiguous'
   | 'notOffered'
@@ -79,6 +86,7 @@ export type RefusalCode =
   // Reports
   | 'rangeReversed'
   | 'rangeTooLong'
+  | 'exportTooLarge'
   | 'rangeInFuture';
 
 /** Values for the placeholders in a refusal's sentence. */

@@ -7,6 +7,7 @@ import { campaigns } from './campaigns';
 import { channels } from './channels';
 import { counter } from './counter';
 import { coupons } from './coupons';
+import { erasure } from './erasure';
 import { inbox } from './inbox';
 import { links } from './links';
 import { media } from './media';
@@ -39,6 +40,7 @@ const areas: Area[] = [
   counter,
   automations,
   reports,
+  erasure,
 ];
 
 // Spread one by one so that an operation without a handler is a type error.
@@ -50,6 +52,7 @@ const handlers: Handlers = {
   ...channels.handlers,
   ...counter.handlers,
   ...coupons.handlers,
+  ...erasure.handlers,
   ...inbox.handlers,
   ...links.handlers,
   ...media.handlers,

@@ -28,6 +28,7 @@ const CONFIG = {
   codeHashKey: 'a key for tests',
   linkOrigin: 'http://127.0.0.1/site',
   mediaOrigin: 'http://127.0.0.1/media',
+  imagePrefixes: ['http://127.0.0.1/media/'],
   webAppOrigin: null,
   ios: null,
   android: null,

@@ -22,6 +22,8 @@ const phone = z
   .overwrite((text) => text.replace(/[\s()./\p{Pd}\p{Cf}]/gu, ''))
   .refine((text) => /^(\+?\d{6,15})?$/.test(text), refusedAs('phoneInvalid'));
 
+const pushToken = z.string().min(1).max(512);
+
 export const emailForm = z.object({ email });
 
 export const profileForm = z.object({
@@ -35,9 +37,11 @@ export const accountOperations = {
   verifyCode: operation('anyone', z.object({ email, code })).returning<{ token: string }>(),
   'account.serverTime': operation('anyone', z.object({})).returning<Instant>(),
   'account.saveProfile': operation('signedIn', profileForm),
+  /** A device without a token, such as a browser, leaves the phone's token in place. */
   'account.registerDevice': operation(
     'signedIn',
-    z.object({ timeZone, pushToken: z.string().min(1).max(512).nullable() }),
+    z.object({ timeZone, pushToken: pushToken.nullable() }),
   ),
+  'account.forgetDevice': operation('signedIn', z.object({ pushToken })),
   'account.resetCode': operation('signedIn', z.object({})),
 };

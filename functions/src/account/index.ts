@@ -1,6 +1,6 @@
 import type { Area } from '../core/handler';
+import { forgetDevice, registerDevice } from './device';
 import { resetCode } from './memberCode';
-import { registerDevice } from './registerDevice';
 import { requestCode } from './requestCode';
 import { renameJob, saveProfile } from './saveProfile';
 import { verifyCode } from './verifyCode';
@@ -12,6 +12,7 @@ export const account = {
     'account.serverTime': ({ now }) => Promise.resolve(now),
     'account.saveProfile': saveProfile,
     'account.registerDevice': registerDevice,
+    'account.forgetDevice': forgetDevice,
     'account.resetCode': resetCode,
   },
   jobs: [renameJob],

@@ -1,3 +1,4 @@
+import { birthMonthJob } from '../automations/markDue';
 import type { Handler } from '../core/handler';
 import { eachPage, startJob, type Job } from '../core/jobs';
 import { transact } from '../core/transact';
@@ -28,6 +29,8 @@ export const saveProfile: Handler<'account.saveProfile'> = (
   transact(call, async (work) => {
     const { db, user } = call;
     work.update(db.users.doc(user.id), { displayName, phone: phone || null, birthMonth });
+    if (birthMonth && birthMonth !== user.birthMonth)
+      startJob(work, birthMonthJob, { userId: user.id });
     if (!user.displayName || user.displayName === displayName) return;
 
     for (const role of await work.query(db.staffRoles.where('userId', '==', user.id))) {

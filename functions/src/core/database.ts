@@ -38,3 +38,6 @@ export const openDatabase = (firestore: Firestore) =>
 
 export const readAll = async <Doc>(query: Query<Doc>) =>
   (await query.get()).docs.map((snapshot) => snapshot.data());
+
+/** Billed as one read for each 1,000 matches. */
+export const countOf = async (query: Query<unknown>) => (await query.count().get()).data().count;

@@ -27,6 +27,8 @@ export interface ServerConfig {
   linkOrigin: string;
   /** Where the `media` function answers. */
   mediaOrigin: string;
+  /** What the address of a logo or picture may start with. Any other could track its viewers. */
+  imagePrefixes: string[];
   /** Where the web export is served, if it is. */
   webAppOrigin: string | null;
   ios: { appId: string; storeUrl: string } | null;

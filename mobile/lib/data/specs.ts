@@ -23,8 +23,8 @@ export interface ListRead {
   collection: CollectionName;
   where?: readonly (readonly [string, Operator, unknown])[];
   orderBy?: readonly [string, 'asc' | 'desc'];
-  /** The ordered field's value and the id of the document to start after. */
-  after?: readonly [unknown, string] | null;
+  /** The document to start after: its ordered field's value, if there is one, and its id. */
+  after?: readonly unknown[] | null;
   limit: number;
 }
 

@@ -23,8 +23,9 @@ const toQuery = (firestore: Firestore, read: ListRead) =>
   query(
     collection(firestore, read.collection),
     ...(read.where ?? []).map((filter) => where(...filter)),
-    // The id breaks ties, so that a page never ends between two equal values.
-    ...(read.orderBy ? [orderBy(...read.orderBy), orderBy(documentId(), read.orderBy[1])] : []),
+    ...(read.orderBy ? [orderBy(...read.orderBy)] : []),
+    // The id breaks ties, so that a page can end between two equal values.
+    ...(read.after ? [orderBy(documentId(), read.orderBy?.[1])] : []),
     ...(read.after ? [startAfter(...read.after)] : []),
     limit(read.limit),
   );

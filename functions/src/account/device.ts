@@ -9,5 +9,12 @@ export const registerDevice: Handler<'account.registerDevice'> = (call, { pushTo
     for (const { id } of holders) {
       if (id !== call.userId) work.update(users.doc(id), { pushToken: null });
     }
-    work.update(users.doc(call.userId), { pushToken, timeZone });
+    work.update(users.doc(call.userId), { timeZone, ...(pushToken && { pushToken }) });
   });
+
+export const forgetDevice: Handler<'account.forgetDevice'> = async (
+  { db, user },
+  { pushToken },
+) => {
+  if (user.pushToken === pushToken) await db.users.doc(user.id).update({ pushToken: null });
+};
