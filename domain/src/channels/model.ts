@@ -15,6 +15,8 @@ export const CARD_THEMES = [
 ] as const;
 export type CardTheme = (typeof CARD_THEMES)[number];
 
+export const MOST_CHANNELS_OWNED = 20;
+
 /** `closing` lasts from an owner's "Delete" until the last document is gone. */
 export type ChannelStatus = 'active' | 'suspended' | 'closing';
 
@@ -62,6 +64,8 @@ export interface Channel extends Brand {
   currency: string;
   loyalty: LoyaltySettings;
   offers: PublicOffer[];
+  /** The searches of the map that find this channel, from `listingsOf`. */
+  listings: string[];
   status: ChannelStatus;
   createdAt: Instant;
 }

@@ -1,28 +1,29 @@
 import { DEFAULT_LOYALTY } from '@pipfold/domain/channels/model';
-import { geohashForLocation } from 'geofire-common';
 import type { Handler } from '../core/handler';
 import { once } from '../core/once';
 import { randomId } from '../core/random';
 import { transact } from '../core/transact';
 import { giveRole } from '../staff/giveRole';
+import { requireRoomToOwn } from './requireRoomToOwn';
+import { mapIndexOf } from './updateChannel';
 
 export const createChannel: Handler<'channels.create'> = (call, form) =>
   transact(
     call,
     once(call, async (work) => {
-      const id = randomId();
-      work.create(work.db.channels.doc(id), {
+      await requireRoomToOwn(work, call.userId);
+      const channel = {
         ...form,
-        id,
+        id: randomId(),
         ownerId: call.userId,
         logoUrl: null,
-        geohash: geohashForLocation([form.lat, form.lng]),
         loyalty: DEFAULT_LOYALTY,
         offers: [],
-        status: 'active',
+        status: 'active' as const,
         createdAt: work.now,
-      });
-      await giveRole(work, id, call.user, 'owner');
-      return { channelId: id };
+      };
+      work.create(work.db.channels.doc(channel.id), { ...channel, ...mapIndexOf(channel) });
+      await giveRole(work, channel.id, call.user, 'owner');
+      return { channelId: channel.id };
     }),
   );
