@@ -1,0 +1,34 @@
+import { sumBy } from 'es-toolkit';
+import type { Totals } from '../activity/model';
+import type { Day } from '../time';
+import { busyHours, countOf, countsIn, timelineOf } from './figures';
+import { daysIn, type Ledger } from './months';
+import { rangeBefore, type DayRange } from './range';
+
+const collectsFromPips = ({ pips = {} }: Totals) =>
+  sumBy(Object.values(pips), (counts) => countOf(counts, 'collects'));
+
+/** A report's figures for the channel as a whole. `ledger` must reach up to now. */
+export function channelFigures(ledger: Ledger, range: DayRange, membersNow: number) {
+  const days = Object.entries(ledger);
+  // Counting back from now spares reading every month since the channel opened.
+  const membersAfter = (lastDay: Day) =>
+    membersNow -
+    sumBy(days, ([day, { channel }]) =>
+      day > lastDay ? countOf(channel, 'joins') - countOf(channel, 'leaves') : 0,
+    );
+
+  const timeline = timelineOf(ledger, range);
+  const before = rangeBefore(range);
+  return {
+    ...timeline,
+    periods: timeline.periods.map((period) => ({
+      ...period,
+      members: membersAfter(period.to),
+      pipCollects: sumBy(daysIn(ledger, period), ([, totals]) => collectsFromPips(totals)),
+    })),
+    members: membersAfter(range.to),
+    before: { range: before, counts: countsIn(ledger, before), members: membersAfter(before.to) },
+    busyHours: busyHours(ledger, range),
+  };
+}
