@@ -1,0 +1,79 @@
+import type { Campaign } from '@pipfold/domain/campaigns/model';
+import { canExtend, nextChangeOf, statusAt } from '@pipfold/domain/campaigns/status';
+import { refuse } from '@pipfold/domain/refusals';
+import type { ChannelCall, Handler } from '../core/handler';
+import { startJob, type Job } from '../core/jobs';
+import { once } from '../core/once';
+import { transact } from '../core/transact';
+import type { Work } from '../core/work';
+import { endOfDay } from '../core/zones';
+import { asDraft } from './drafts';
+import { readOwn, requireOwn } from './ownCampaign';
+import { discard } from './recipients';
+import { rulesOf } from './rulesOf';
+import { catchUp, endCampaign } from './status';
+
+/** Changes a published campaign as it stands now, however late the sweep is. */
+async function change(
+  call: ChannelCall,
+  campaignId: string,
+  apply: (work: Work, campaign: Campaign) => Promise<void>,
+) {
+  const stored = await readOwn(call, campaignId);
+  if (statusAt(stored, call.now) !== stored.status) await catchUp(call, campaignId);
+  await transact(
+    call,
+    once(call, async (work) =>
+      apply(work, requireOwn(call, await work.get(work.db.campaigns.doc(campaignId)))),
+    ),
+  );
+}
+
+export const end: Handler<'campaigns.end'> = (call, { campaignId }) =>
+  change(call, campaignId, async (work, campaign) => {
+    if (campaign.status !== 'live') refuse('notLive');
+    await endCampaign(work, campaignId);
+  });
+
+export const extend: Handler<'campaigns.extend'> = (call, { campaignId, endDay }) =>
+  change(call, campaignId, async (work, campaign) => {
+    if (!canExtend(campaign, work.now)) refuse('notLive');
+    const endsAt = endOfDay(endDay, call.channel.timeZone);
+    if (endsAt <= (campaign.endsAt ?? endsAt)) refuse('extendOnly');
+
+    const changesAt = nextChangeOf({ ...campaign, endsAt });
+    work.update(work.db.campaigns.doc(campaignId), { endsAt, changesAt, updatedAt: work.now });
+    await rulesOf(campaign.kind).extend?.(work, campaign, endsAt);
+  });
+
+export const discardSendJob: Job<{ campaignId: string; sendId: string }> = {
+  kind: 'discardSend',
+  steps: [
+    (context, { sendId }) => discard(context, sendId),
+    (context, { campaignId, sendId }) =>
+      transact(context, async (work) => {
+        const ref = work.db.campaigns.doc(campaignId);
+        if ((await work.get(ref))?.send?.id === sendId) work.update(ref, { send: null });
+      }),
+  ],
+};
+
+async function requireUnattached(work: Work, campaignId: string) {
+  const [pip] = await work.query(work.db.pips.where('couponId', '==', campaignId).limit(1));
+  if (pip) refuse('couponAttached', { title: pip.title });
+}
+
+export const unschedule: Handler<'campaigns.unschedule'> = (call, { campaignId }) =>
+  change(call, campaignId, async (work, campaign) => {
+    if (campaign.status !== 'scheduled') refuse('notScheduled');
+    await requireUnattached(work, campaignId);
+    await rulesOf(campaign.kind).remove?.(work, campaign);
+
+    const { send } = campaign;
+    if (send) startJob(work, discardSendJob, { campaignId, sendId: send.id });
+    work.set(work.db.campaigns.doc(campaignId), {
+      ...asDraft(campaign, work.now),
+      // A send that gave grants stays named, and holds up the next Publish, until they are gone.
+      send: send?.state === 'waiting' ? null : send,
+    });
+  });

@@ -1,0 +1,45 @@
+import type { Outcome } from '@pipfold/domain/campaigns/reach';
+import type { Channel } from '@pipfold/domain/channels/model';
+import { seatId } from '@pipfold/domain/ids';
+import { countedAs, excerptOf, type Pip } from '@pipfold/domain/pips/model';
+import { recordForPip } from '../activity/recorder';
+import type { Work } from '../core/work';
+import { deliver, type Notice } from '../inbox/deliver';
+
+interface Options {
+  /** Changes the notice for the user at `index`. */
+  personalise?(index: number): Partial<Pick<Notice, 'key' | 'body'>>;
+  onPushesRefused?(refused: Notice[]): Promise<unknown>;
+}
+
+/**
+ * Delivers `pip` to those of `userIds` who are still members, counts them as reached, and says what
+ * became of each. The caller's commit must also record that their turn has been taken.
+ */
+export async function deliverPip(
+  work: Work,
+  channel: Channel,
+  pip: Pick<Pip, 'id' | 'title' | 'body' | 'automation'>,
+  userIds: string[],
+  { personalise, onPushesRefused }: Options = {},
+): Promise<Outcome[]> {
+  const { id, title } = pip;
+  const ref = { kind: 'pip', id } as const;
+  const shared = { key: id, channel, ref, title, body: excerptOf(pip.body) };
+  const notices = userIds.map((userId, index) => ({ ...shared, userId, ...personalise?.(index) }));
+
+  const memberships = await work.getAll(
+    userIds.map((userId) => work.db.memberships.doc(seatId(channel.id, userId))),
+  );
+  const forMembers = notices.filter((_, index) => memberships[index]?.status === 'active');
+  const delivered = await deliver(work, forMembers, onPushesRefused);
+
+  const count = delivered.filter((outcome) => outcome !== 'skipped').length;
+  if (count > 0) recordForPip(work, channel, { kind: 'reached', count, ...countedAs(pip) });
+
+  const outcomes = new Map(forMembers.map((notice, index) => [notice, delivered[index]]));
+  return notices.map((notice) => {
+    const outcome = outcomes.get(notice) ?? 'skipped';
+    return outcome === 'skipped' ? 'left' : outcome;
+  });
+}
