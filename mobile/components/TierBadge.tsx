@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import Medal from 'lucide-react-native/icons/medal';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { tierColors } from '@/lib/theme/cardThemes';
+import { tierColors } from '@/lib/theme/tokens';
 import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
 

@@ -1,9 +1,14 @@
 import { Redirect, useNavigation, usePathname } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState } from 'react';
+import { useUnreadCount } from '@/customer/inbox/useUnreadCount';
 import { useSession } from '@/lib/session/useSession';
 import { CUSTOMER_TABS, OFFICE_HOME } from './destinations';
 import { TabBar } from './TabBar';
+
+function CustomerTabBar(bar: BottomTabBarProps) {
+  return <TabBar {...bar} tabs={CUSTOMER_TABS} unread={{ inbox: useUnreadCount() }} />;
+}
 
 /** The customer's four tabs. The app starts here, and moves on if it was left in a channel's mode. */
 export function CustomerTabs() {
@@ -15,9 +20,6 @@ export function CustomerTabs() {
 
   if (reopensOffice) return <Redirect href={OFFICE_HOME} />;
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <TabBar {...bar} tabs={CUSTOMER_TABS} />}
-    />
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <CustomerTabBar {...bar} />} />
   );
 }

@@ -1,6 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { Redirect, router, Stack, useCurrentRouteInfo } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useNotifications } from '@/lib/notifications/useNotifications';
 import { useUser, useUserId } from '@/lib/session/useUser';
 import { awaitPath, takeAwaitedPath } from './awaitedPath';
 import { loadDeferredScreens } from './lazyScreen';
@@ -15,6 +16,7 @@ function Detour({ to }: { to: string }) {
 }
 
 function SignedInStack() {
+  useNotifications();
   useEffect(() => {
     const path = takeAwaitedPath();
     if (path) router.navigate(path);

@@ -7,6 +7,7 @@ export * from '@/channel/campaigns/coupons/screens';
 export * from '@/channel/campaigns/pips/screens';
 export * from '@/channel/campaigns/stamps/screens';
 export * from '@/channel/dashboard/screens';
+export * from '@/channel/loyalty/screens';
 export * from '@/channel/members/screens';
 export * from '@/channel/reports/screens';
 export * from '@/channel/scan/screens';

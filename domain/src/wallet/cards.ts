@@ -1,6 +1,7 @@
 import type { CouponInstance } from '../coupons/model';
 import type { Membership } from '../members/model';
 import type { StampProgress } from '../stamps/model';
+import { progressStateAt } from '../stamps/progress';
 import { foldText } from '../text';
 import type { Instant } from '../time';
 
@@ -9,7 +10,6 @@ export interface WalletCard extends Membership {
   pinned: boolean;
   /** Fullest first, so a card whose reward is ready leads. */
   stampCards: StampProgress[];
-  /** Soonest to expire first. */
   coupons: CouponInstance[];
 }
 
@@ -26,11 +26,8 @@ const fullness = (progress: StampProgress) => progress.stamps / progress.stampsR
 /** The Wallet's cards: pinned ones first, and otherwise the most recently used. */
 export function walletCards(holdings: Holdings, now: Instant): WalletCard[] {
   const progresses = holdings.progresses
-    .filter(({ expiresAt }) => expiresAt === null || now < expiresAt)
+    .filter((progress) => progressStateAt(progress, now) !== 'expired')
     .sort((a, b) => fullness(b) - fullness(a));
-  const coupons = holdings.coupons
-    .filter(({ validTo }) => now < validTo)
-    .sort((a, b) => a.validTo - b.validTo);
 
   return holdings.memberships
     .map((membership) => {
@@ -39,7 +36,7 @@ export function walletCards(holdings: Holdings, now: Instant): WalletCard[] {
         ...membership,
         pinned: holdings.pinnedChannelIds.includes(membership.channelId),
         stampCards: progresses.filter(belongs),
-        coupons: coupons.filter(belongs),
+        coupons: holdings.coupons.filter(belongs),
       };
     })
     .sort((a, b) => Number(b.pinned) - Number(a.pinned) || lastUsedAt(b) - lastUsedAt(a));

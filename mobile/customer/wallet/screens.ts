@@ -1,1 +1,1 @@
-export {};
+export { MembershipScreen } from './membership/MembershipScreen';

@@ -1,32 +1,16 @@
 import { walletCards } from '@pipfold/domain/wallet/cards';
 import { useMemo } from 'react';
 import { useHeldCoupons } from '@/customer/coupons/useHeldCoupons';
-import { useList } from '@/lib/data/useList';
+import { useStampProgress } from '@/customer/stamps/queries';
 import { useNow } from '@/lib/data/useNow';
 import { usePreferences } from '@/lib/session/usePreferences';
-import { useUserId } from '@/lib/session/useUser';
 import { useMemberships } from './useMemberships';
-
-const MOST_STAMP_CARDS = 1000;
-
-const useOpenProgress = () =>
-  useList(
-    'stampProgress',
-    {
-      where: [
-        ['userId', '==', useUserId()],
-        ['state', 'in', ['collecting', 'complete']],
-      ],
-      limit: MOST_STAMP_CARDS,
-    },
-    { live: true, offline: true },
-  );
 
 /** Every card with its stamps and coupons, from three listeners however many cards there are. */
 export function useWallet() {
   const now = useNow();
   const { pinnedChannelIds } = usePreferences().preferences;
-  const queries = [useMemberships(), useOpenProgress(), useHeldCoupons()] as const;
+  const queries = [useMemberships(), useStampProgress(), useHeldCoupons()] as const;
   const [{ data: memberships }, { data: progresses }, { data: coupons }] = queries;
   const failed = queries.filter((query) => query.error);
 

@@ -22,20 +22,25 @@ export const formatShortDate = style(SHORT_DATE);
 export const formatTime = style(TIME);
 export const formatDateTime = style({ ...DATE, ...TIME });
 
-const monthName = style({ month: 'long' });
-const weekdayName = style({ weekday: 'short' });
+/** Days, months and clock times belong to no zone, so they are read and written as UTC. */
+function zoneless<T>(options: Intl.DateTimeFormatOptions, toInstant: (value: T) => number) {
+  const format = style(options);
+  return (value: T) => format(toInstant(value), 'UTC');
+}
 
-// Days and clock times belong to no zone, so they are read and written as UTC.
-export const formatDay = (day: string) => formatDate(Date.parse(day), 'UTC');
-export const formatShortDay = (day: string) => formatShortDate(Date.parse(day), 'UTC');
-export const formatClock = (clock: string) => formatTime(Date.parse(`1970-01-01T${clock}Z`), 'UTC');
+// Months count from 1. Weekdays count from Sunday, which 1 January 2023 was, as 0.
+const onMonth = (month: number) => Date.UTC(2023, month - 1);
+const onWeekday = (weekday: number) => Date.UTC(2023, 0, 1 + weekday);
 
-/** January is 1. */
-export const formatMonth = (month: number) => monthName(Date.UTC(2000, month - 1), 'UTC');
-
-/** Sunday is 0, as was 1 January 2023. */
-export const formatWeekday = (weekday: number) =>
-  weekdayName(Date.UTC(2023, 0, 1 + weekday), 'UTC');
+export const formatDay = zoneless(DATE, Date.parse);
+export const formatShortDay = zoneless(SHORT_DATE, Date.parse);
+export const formatMonthOf = zoneless({ month: 'long', year: 'numeric' }, Date.parse);
+export const formatShortMonthOf = zoneless({ month: 'short' }, Date.parse);
+export const formatMonth = zoneless({ month: 'long' }, onMonth);
+export const formatWeekday = zoneless({ weekday: 'short' }, onWeekday);
+export const formatLongWeekday = zoneless({ weekday: 'long' }, onWeekday);
+export const formatHour = zoneless({ hour: 'numeric' }, (hour: number) => hour * HOUR);
+export const formatClock = zoneless(TIME, (clock: string) => Date.parse(`1970-01-01T${clock}Z`));
 
 /** The 'HH:mm' of an instant. */
 export const clockOf = style({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }, 'en-GB');

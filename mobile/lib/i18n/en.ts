@@ -10,6 +10,7 @@ import dashboard from '@/locales/en/dashboard.json';
 import explore from '@/locales/en/explore.json';
 import inbox from '@/locales/en/inbox.json';
 import links from '@/locales/en/links.json';
+import loyalty from '@/locales/en/loyalty.json';
 import media from '@/locales/en/media.json';
 import members from '@/locales/en/members.json';
 import pips from '@/locales/en/pips.json';
@@ -34,6 +35,7 @@ export const en = {
   explore,
   inbox,
   links,
+  loyalty,
   media,
   members,
   pips,

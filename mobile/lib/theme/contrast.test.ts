@@ -1,6 +1,6 @@
+import { cardThemes } from '@pipfold/domain/look/cardThemes';
 import { describe, expect, it } from 'vitest';
-import { cardThemes, tierColors } from './cardThemes';
-import { chartColors, palettes } from './tokens';
+import { chartColors, palettes, tierColors } from './tokens';
 
 const TEXT = 4.5;
 const GRAPHIC = 3;

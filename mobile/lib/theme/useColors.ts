@@ -1,6 +1,6 @@
 import type { CardTheme } from '@pipfold/domain/channels/model';
+import { cardThemes } from '@pipfold/domain/look/cardThemes';
 import { useColorScheme } from 'react-native';
-import { cardThemes } from './cardThemes';
 import { chartColors, palettes } from './tokens';
 
 export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');

@@ -1,6 +1,6 @@
-import type { CardTheme } from '@pipfold/domain/channels/model';
+import type { CardTheme } from '../channels/model';
 
-export type CardColors = {
+type CardColors = {
   face: string;
   /** Text, on the face and on the strip. */
   ink: string;
@@ -42,10 +42,3 @@ const dark: Record<CardTheme, CardColors> = {
 };
 
 export const cardThemes = { light, dark };
-
-/** Tiers are metals, so they look the same on every card and in both themes. */
-export const tierColors = {
-  basic: { fill: '#F2EFF2', ink: '#4A434A' },
-  silver: { fill: '#D9E0E8', ink: '#2C3947' },
-  gold: { fill: '#F9DD8B', ink: '#553A00' },
-};
