@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { audienceSchema } from '../audiences/schema';
-import { id } from '../fields';
+import { id, refusedAs } from '../fields';
 import { operation } from '../operation';
+import type { Day } from '../time';
 import {
   LOG_TOPIC_NAMES,
   type CampaignReport,
@@ -11,13 +12,23 @@ import {
   type Report,
   type TeamReport,
 } from './model';
-import { RANGE_PRESETS } from './range';
+import { faultOf, RANGE_PRESETS } from './range';
 
 const channel = z.object({ channelId: id });
 
-const ranged = channel.extend({
-  range: z.union([z.enum(RANGE_PRESETS), z.object({ from: z.iso.date(), to: z.iso.date() })]),
-});
+const customRange = z.object({ from: z.iso.date(), to: z.iso.date() });
+
+/** For the form. It refuses what `resolveRange` would. */
+export const customRangeOn = (today: Day) =>
+  customRange.superRefine((range, context) => {
+    const fault = context.issues.length === 0 && faultOf(range, today);
+    if (fault)
+      context.addIssue({ code: 'custom', path: ['from'], ...refusedAs(fault.code, fault.values) });
+  });
+
+export const rangeChoice = z.union([z.enum(RANGE_PRESETS), customRange]);
+
+const ranged = channel.extend({ range: rangeChoice });
 
 const after = z
   .object({ keys: z.array(z.int()).min(1).max(2), id })

@@ -1,4 +1,4 @@
-import { refuse } from '../refusals';
+import { Refusal } from '../refusals';
 import { addDays, daysBetween, type Day } from '../time';
 
 /** Channel days, both ends included. */
@@ -24,7 +24,7 @@ export type RangeChoice = RangePreset | DayRange;
 /** Three years, one of them a leap year. */
 export const LONGEST_RANGE_DAYS = 1096;
 
-export const EARLIEST_DAY = '2000-01-01';
+const EARLIEST_DAY = '2000-01-01';
 
 export type Grain = 'day' | 'week' | 'month';
 
@@ -59,13 +59,20 @@ const PRESETS: Record<RangePreset, (today: Day) => DayRange> = {
   last12Months: (today) => ({ from: firstOfMonth(today, -11), to: today }),
 };
 
+/** Why a range cannot be reported on, if it cannot. */
+export function faultOf(range: DayRange, today: Day) {
+  if (range.from > range.to) return new Refusal('rangeReversed');
+  if (range.from > today) return new Refusal('rangeInFuture');
+  const limit = LONGEST_RANGE_DAYS;
+  if (lengthOf(range) > limit) return new Refusal('rangeTooLong', { limit });
+  return range.from < EARLIEST_DAY ? new Refusal('rangeTooEarly') : undefined;
+}
+
 /** The days that a choice covers. Days still to come are left off, as they would dilute a comparison. */
 export function resolveRange(choice: RangeChoice, today: Day): DayRange {
   if (typeof choice === 'string') return PRESETS[choice](today);
-  if (choice.from > choice.to) refuse('rangeReversed');
-  if (choice.from > today) refuse('rangeInFuture');
-  if (lengthOf(choice) > LONGEST_RANGE_DAYS) refuse('rangeTooLong', { limit: LONGEST_RANGE_DAYS });
-  if (choice.from < EARLIEST_DAY) refuse('invalidInput', { field: 'from' });
+  const fault = faultOf(choice, today);
+  if (fault) throw fault;
   return { from: choice.from, to: choice.to < today ? choice.to : today };
 }
 
