@@ -1,0 +1,28 @@
+import { blankCoupon } from '@pipfold/domain/coupons/draft';
+import { readAll } from '../src/core/database';
+import { publish } from './campaigns';
+import { CHANNEL_FORM } from './testServer';
+
+export const draftCoupon = (server, fields = {}) => ({
+  ...blankCoupon(CHANNEL_FORM, server.clock.time),
+  title: 'Weekday treat',
+  ...fields,
+});
+
+export const publishCoupon = (server, shop, fields) =>
+  publish(server, shop, 'coupon', draftCoupon(server, fields));
+
+export const collect = async (server, user, couponId, pipId) =>
+  (await server.call(user, 'collectCoupon', { couponId, pipId })).instanceId;
+
+/** Shows a fresh code, and has the owner scan and redeem it. */
+export async function redeemCopy(server, { owner, channelId }, user, instanceId) {
+  const { nonce } = await server.call(user, 'issueRedeemToken', { instanceId });
+  return server.call(owner, 'redeem', { channelId, instanceId, nonce });
+}
+
+/** A user's Inbox, oldest first. */
+export async function inboxOf({ db }, user) {
+  const items = await readAll(db.notifications.where('userId', '==', user.id));
+  return items.toSorted((a, b) => a.sentAt - b.sentAt);
+}
