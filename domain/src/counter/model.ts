@@ -31,6 +31,7 @@ export type Scanned =
 export interface Served extends Standing {
   /** The action's entry in the activity log. */
   entryId: string;
+  at: Instant;
   pointsEarned: number;
   promoted: boolean;
 }

@@ -26,3 +26,8 @@ export const adjustmentForm = z.object({
   points: z.int().min(1).max(LOYALTY_LIMITS.adjustment),
   reason: line(1, LOYALTY_LIMITS.reasonLength),
 });
+
+export const pointsChange = ({
+  direction,
+  points,
+}: Omit<z.infer<typeof adjustmentForm>, 'reason'>) => (direction === 'add' ? points : -points);

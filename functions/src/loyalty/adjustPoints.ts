@@ -1,3 +1,4 @@
+import { pointsChange } from '@pipfold/domain/loyalty/forms';
 import { withPoints } from '@pipfold/domain/loyalty/tiers';
 import { refuse } from '@pipfold/domain/refusals';
 import { record } from '../activity/recorder';
@@ -14,7 +15,7 @@ export const adjustPoints: Handler<'counter.adjustPoints'> = (call, input) =>
       const member = (await work.get(memberRef(call, input.userId))) ?? refuse('notFound');
       if (member.status !== 'active') refuse('memberLeft');
 
-      const points = input.direction === 'add' ? input.points : -input.points;
+      const points = pointsChange(input);
       const standing = withPoints(member, points, call.channel.loyalty);
       if (standing.points < 0) refuse('notEnoughPoints');
 

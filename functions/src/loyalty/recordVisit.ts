@@ -34,6 +34,7 @@ export function recordVisit(
   return {
     ...standing,
     entryId: entry.id,
+    at: entry.at,
     pointsEarned: points,
     promoted: standing.tier !== member.tier,
   };

@@ -2,7 +2,7 @@ import { requireOpen } from '@pipfold/domain/channels/requireOpen';
 import { refuse } from '@pipfold/domain/refusals';
 import { STAFF_LIMITS, type StaffInvite } from '@pipfold/domain/staff/model';
 import type { Context } from '../core/context';
-import { readAll } from '../core/database';
+import { countOf, readAll } from '../core/database';
 import type { Handler } from '../core/handler';
 import { once } from '../core/once';
 import { transact, transactWithoutLocks } from '../core/transact';
@@ -62,8 +62,7 @@ export const acceptInvite: Handler<'staff.accept'> = (call, { token }) =>
 
       const current = await work.get(roleRef(work, channelId, call.userId));
       if (current && current.role !== 'former') refuse('alreadyOnTeam');
-      const team = await staffOf(work, channelId).count().get();
-      if (team.data().count >= STAFF_LIMITS.teamSize) {
+      if ((await countOf(staffOf(work, channelId))) >= STAFF_LIMITS.teamSize) {
         refuse('limitReached', { limit: STAFF_LIMITS.teamSize });
       }
 

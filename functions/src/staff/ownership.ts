@@ -1,6 +1,8 @@
 import { heldId } from '@pipfold/domain/ids';
 import { refuse } from '@pipfold/domain/refusals';
 import type { StaffRole } from '@pipfold/domain/staff/model';
+import { requireRoomToOwn } from '../channels/requireRoomToOwn';
+import { updateChannel } from '../channels/updateChannel';
 import type { Handler } from '../core/handler';
 import { once } from '../core/once';
 import { transact } from '../core/transact';
@@ -54,11 +56,11 @@ export const answerOffer: Handler<'staff.answerOffer'> = (call, { channelId, acc
       closeOffer(work, role);
       if (!accept) return;
 
-      const channelRef = work.db.channels.doc(channelId);
-      const { ownerId } = (await work.get(channelRef)) ?? refuse('notFound');
-      work.update(channelRef, { ownerId: call.userId });
+      const channel = (await work.get(work.db.channels.doc(channelId))) ?? refuse('notFound');
+      await requireRoomToOwn(work, call.userId);
+      updateChannel(work, channel, { ownerId: call.userId });
       work.update(ref, { role: 'owner' });
-      work.update(roleRef(work, channelId, ownerId), { role: 'staff' });
+      work.update(roleRef(work, channelId, channel.ownerId), { role: 'staff' });
       // The last owner knows these links, and could come back by one after being removed.
       for (const { token } of await invitesOf(work, channelId))
         work.delete(work.db.links.doc(token));

@@ -2,6 +2,7 @@ import { refuse } from '@pipfold/domain/refusals';
 import { stampCardForm } from '@pipfold/domain/stamps/draft';
 import { faceOf, STAMP_LIMITS } from '@pipfold/domain/stamps/model';
 import type { KindRules } from '../campaigns/kindRules';
+import { countOf } from '../core/database';
 import { parseOrRefuse } from '../core/dispatch';
 import { liveCardsOf } from './queries';
 
@@ -9,8 +10,7 @@ import { liveCardsOf } from './queries';
 export const stampCardKind: KindRules<'stampCard'> = {
   async plan(call, draft) {
     const card = parseOrRefuse(stampCardForm, draft);
-    const live = await liveCardsOf(call, call.channel.id).count().get();
-    if (live.data().count >= STAMP_LIMITS.liveCards) {
+    if ((await countOf(liveCardsOf(call, call.channel.id))) >= STAMP_LIMITS.liveCards) {
       refuse('limitReached', { limit: STAMP_LIMITS.liveCards });
     }
 
