@@ -1,1 +1,2 @@
-export {};
+export { MyCouponsScreen } from './MyCouponsScreen';
+export { RedeemScreen } from './RedeemScreen';

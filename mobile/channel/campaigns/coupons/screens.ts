@@ -1,1 +1,1 @@
-export {};
+export { CouponEditorScreen } from './CouponEditorScreen';

@@ -1,0 +1,47 @@
+import { blankCoupon, finishedCoupon } from '@pipfold/domain/coupons/draft';
+import { day } from '@pipfold/domain/fields';
+import { t } from 'i18next';
+import Layers from 'lucide-react-native/icons/layers';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { formatDay } from '@/lib/format/dates';
+import { formatNumber } from '@/lib/format/numbers';
+import type { KindUi } from '../kindUi';
+import { AudienceStep } from './AudienceStep';
+import { CouponStock } from './CouponStock';
+import { LimitsStep } from './LimitsStep';
+import { OfferStep } from './OfferStep';
+import { TypedTicket } from './TypedTicket';
+
+const untilText = (endDay: string) =>
+  day.safeParse(endDay).success
+    ? t('coupons.ticket.until', { date: formatDay(endDay) })
+    : undefined;
+
+export const couponUi: KindUi<'coupon'> = {
+  kind: 'coupon',
+  blank: blankCoupon,
+  schema: finishedCoupon,
+  steps: () => [
+    {
+      title: t('coupons.editor.steps.offer'),
+      fields: ['percent', 'amount', 'freeItem', 'title', 'terms'],
+      Fields: OfferStep,
+    },
+    {
+      title: t('coupons.editor.steps.limits'),
+      fields: ['startDay', 'endDay', 'totalQty', 'perMemberLimit'],
+      Fields: LimitsStep,
+    },
+    { title: t('coupons.editor.steps.audience'), fields: ['audience'], Fields: AudienceStep },
+  ],
+  Preview: ({ draft }) => <TypedTicket typed={draft} note={untilText(draft.endDay)} />,
+  facts: ({ totalQty, perMemberLimit }) => [
+    {
+      icon: Layers,
+      label: t('coupons.editor.totalQty'),
+      value: totalQty === null ? t('coupons.editor.unlimited') : formatNumber(totalQty),
+    },
+    { icon: UserRound, label: t('coupons.editor.perMember'), value: formatNumber(perMemberLimit) },
+  ],
+  Extras: CouponStock,
+};

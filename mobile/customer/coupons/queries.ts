@@ -1,0 +1,161 @@
+import type { Visibility } from '@pipfold/domain/campaigns/model';
+import { collectRefusal } from '@pipfold/domain/coupons/collecting';
+import { COUPON_LIMITS } from '@pipfold/domain/coupons/model';
+import { heldId, seatId } from '@pipfold/domain/ids';
+import { DAY } from '@pipfold/domain/time';
+import type { ListSpec } from '@/lib/data/specs';
+import { useDoc, useDocs } from '@/lib/data/useDoc';
+import { useList } from '@/lib/data/useList';
+import { useLivePagedList } from '@/lib/data/useLivePagedList';
+import { useNow } from '@/lib/data/useNow';
+import { useUserId } from '@/lib/session/useUser';
+import { useMemberships } from '../wallet/useMemberships';
+import { useHeldCoupons } from './useHeldCoupons';
+
+// As many as one `in` filter takes.
+const MOST_ON_OFFER = 30;
+const MOST_COPIES = MOST_ON_OFFER * COUPON_LIMITS.perMember;
+const PAGE_SIZE = 20;
+
+function failuresOf(queries: { error?: Error | null; refetch: () => Promise<unknown> }[]) {
+  const failed = queries.filter((query) => query.error);
+  return {
+    error: failed[0]?.error,
+    refetch: () => Promise.all(failed.map((query) => query.refetch())),
+  };
+}
+
+/** The user's membership of a channel, left or not. It also carries the channel's look. */
+export function useSeat(channelId: string | undefined) {
+  const userId = useUserId();
+  // The Wallet's list is already on the phone. Only a channel that is not in it needs a read.
+  const cards = useMemberships();
+  const card = cards.data?.find((membership) => membership.channelId === channelId);
+  const otherId = channelId && cards.data && !card ? seatId(channelId, userId) : null;
+  const other = useDoc('memberships', otherId, { live: true, offline: true });
+  return { data: card ?? other.data, ...failuresOf([cards, other]) };
+}
+
+function useOpenTo(visibility: Visibility | null, channelId: string) {
+  // Rounded down, so that the query stays the same one all day.
+  const today = Math.floor(useNow() / DAY) * DAY;
+  return useList(
+    'coupons',
+    visibility && {
+      where: [
+        ['channelId', '==', channelId],
+        ['visibility', '==', visibility],
+        ['status', 'in', ['live', 'ended']],
+        ['validTo', '>', today],
+      ],
+      orderBy: ['validTo', 'asc'],
+      limit: MOST_ON_OFFER,
+    },
+  );
+}
+
+/** Every copy of these coupons that the user ever collected. */
+function useCopiesOf(couponIds: string[]) {
+  const userId = useUserId();
+  const spec: ListSpec<'couponInstances'> = {
+    where: [
+      ['userId', '==', userId],
+      ['couponId', 'in', couponIds],
+    ],
+    limit: MOST_COPIES,
+  };
+  return useList('couponInstances', couponIds.length > 0 ? spec : null, { live: true });
+}
+
+function useGrants(channelId: string | null) {
+  const spec: ListSpec<'grants'> = {
+    where: [
+      ['userId', '==', useUserId()],
+      ['channelId', '==', channelId],
+      ['kind', '==', 'coupon'],
+    ],
+    orderBy: ['grantedAt', 'desc'],
+    limit: MOST_ON_OFFER,
+  };
+  return useList('grants', channelId ? spec : null);
+}
+
+/** A channel's coupons that the user can collect, or could if they were not fully claimed. */
+export function useCouponsOnOffer(channelId: string) {
+  const now = useNow();
+  const isMember = useSeat(channelId).data?.status === 'active';
+  const grants = useGrants(isMember ? channelId : null);
+  const grantedIds = grants.data?.map((grant) => grant.campaignId);
+  const sources = [
+    useDocs('coupons', grantedIds),
+    useOpenTo(isMember ? 'members' : null, channelId),
+    useOpenTo('public', channelId),
+  ];
+  const running = sources
+    .flatMap((source) => source.data ?? [])
+    .filter(({ status, soldOut, validTo }) => (status === 'live' || soldOut) && now < validTo)
+    .slice(0, MOST_ON_OFFER);
+  const copies = useCopiesOf(running.map((coupon) => coupon.id));
+
+  const offers = running.flatMap((coupon) => {
+    if (!copies.data) return [];
+    const collector = {
+      isMember,
+      grant: grants.data?.find((grant) => grant.campaignId === coupon.id),
+      collected: copies.data.filter((copy) => copy.couponId === coupon.id).length,
+    };
+    const refusal = collectRefusal(coupon, collector, now);
+    return !refusal || refusal.code === 'fullyClaimed' ? [{ coupon, collector }] : [];
+  });
+  return { offers, ...failuresOf([grants, ...sources, copies]) };
+}
+
+/** One coupon, with all that decides whether the user can collect it. Null if it is not for them. */
+export function useCouponOffer(couponId: string) {
+  const userId = useUserId();
+  const coupon = useDoc('coupons', couponId);
+  const channel = useDoc('channels', coupon.data?.channelId);
+  const seat = useSeat(coupon.data?.channelId);
+  const copies = useCopiesOf([couponId]);
+  const needsGrant = coupon.data?.visibility === 'granted';
+  const grant = useDoc('grants', needsGrant ? heldId(userId, couponId) : null, { live: true });
+
+  function offer() {
+    if (!coupon.data) return coupon.data;
+    if (!channel.data) return channel.data;
+    if (!copies.data || seat.data === undefined || (needsGrant && grant.data === undefined)) return;
+    const isMember = seat.data?.status === 'active';
+    const collector = { isMember, grant: grant.data, collected: copies.data.length };
+    return { coupon: coupon.data, channel: channel.data, copies: copies.data, collector };
+  }
+  return { data: offer(), ...failuresOf([coupon, channel, seat, copies, grant]) };
+}
+
+const PAST = {
+  used: { states: ['used'], latest: 'usedAt' },
+  expired: { states: ['expired', 'withdrawn'], latest: 'validTo' },
+} as const;
+
+export const usePastCoupons = (shelf: keyof typeof PAST) =>
+  useLivePagedList(
+    'couponInstances',
+    {
+      where: [
+        ['userId', '==', useUserId()],
+        ['state', 'in', PAST[shelf].states],
+      ],
+      orderBy: [PAST[shelf].latest, 'desc'],
+      limit: PAGE_SIZE,
+    },
+    { offline: true },
+  );
+
+/** One of the user's coupons, kept current, with their membership of its channel. */
+export function useOwnCopy(instanceId: string) {
+  const live = useDoc('couponInstances', instanceId, { live: true });
+  // The list is already on the phone, so the screen opens at once and with no network.
+  const listed = useHeldCoupons().data?.find(({ id }) => id === instanceId);
+  const copy = live.data === undefined ? listed : live.data;
+  const seat = useSeat(copy?.channelId);
+  return { data: copy && seat.data && { copy, seat: seat.data }, ...failuresOf([live, seat]) };
+}

@@ -1,0 +1,29 @@
+import { copyStateAt } from '@pipfold/domain/coupons/copies';
+import { useMemo } from 'react';
+import { useList } from '@/lib/data/useList';
+import { useNow } from '@/lib/data/useNow';
+import { useUserId } from '@/lib/session/useUser';
+
+const MOST_HELD = 500;
+
+/** The user's unused, unexpired coupons at every channel, the soonest to expire first. */
+export function useHeldCoupons() {
+  const now = useNow();
+  const { data, error, refetch } = useList(
+    'couponInstances',
+    {
+      where: [
+        ['userId', '==', useUserId()],
+        ['state', '==', 'active'],
+      ],
+      orderBy: ['validTo', 'asc'],
+      limit: MOST_HELD,
+    },
+    { live: true, offline: true },
+  );
+  const held = useMemo(
+    () => data?.filter((copy) => copyStateAt(copy, now) === 'active'),
+    [data, now],
+  );
+  return { data: held, error, refetch };
+}
