@@ -1,1 +1,1 @@
-export {};
+export { ScanScreen } from './ScanScreen';

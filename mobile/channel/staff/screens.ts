@@ -1,1 +1,1 @@
-export {};
+export { StaffScreen } from './StaffScreen';

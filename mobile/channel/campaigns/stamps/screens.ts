@@ -1,1 +1,1 @@
-export {};
+export { StampEditorScreen } from './StampEditorScreen';

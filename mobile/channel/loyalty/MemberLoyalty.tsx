@@ -1,0 +1,47 @@
+import type { Member } from '@pipfold/domain/members/model';
+import { heldCards } from '@pipfold/domain/stamps/heldCards';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/lib/data/useNow';
+import { formatDate } from '@/lib/format/dates';
+import { useOffice } from '@/lib/session/useOffice';
+import { HeldCardPanel } from './HeldCardPanel';
+import { MemberHistory } from './MemberHistory';
+import { MemberPoints } from './MemberPoints';
+import { useMemberProgress } from './queries';
+
+type Props = { member: Member };
+
+/** What a member has earned here: points, stamps and, for the owner, how they came about. */
+export function MemberLoyalty({ member }: Props) {
+  const { t } = useTranslation();
+  const { channel, isOwner } = useOffice();
+  const cards = heldCards([], useMemberProgress(member).data ?? [], useNow());
+
+  return (
+    <>
+      <MemberPoints member={member} />
+      {cards.length > 0 && (
+        <Section title={t('loyalty.member.stampCards')}>
+          {cards.map((card) => (
+            <HeldCardPanel key={card.key} card={card} compact={cards.length > 1}>
+              {card.rewardId ? (
+                <Badge tone="success" label={t('loyalty.member.rewardDue')} />
+              ) : null}
+              {card.expiresAt !== null && (
+                <Text variant="caption" tone="muted">
+                  {t('loyalty.member.expires', {
+                    date: formatDate(card.expiresAt, channel.timeZone),
+                  })}
+                </Text>
+              )}
+            </HeldCardPanel>
+          ))}
+        </Section>
+      )}
+      {isOwner && <MemberHistory member={member} />}
+    </>
+  );
+}

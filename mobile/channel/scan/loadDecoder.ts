@@ -1,0 +1,2 @@
+/** Phones have a QR decoder built in. */
+export const loadDecoder = () => Promise.resolve();

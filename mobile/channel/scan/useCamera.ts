@@ -1,0 +1,33 @@
+import { useCameraPermissions, type PermissionResponse } from 'expo-camera';
+import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
+import { loadDecoder } from './loadDecoder';
+
+/** `blocked` is a refusal that only the system's settings can lift. */
+type CameraState = 'starting' | 'ready' | 'denied' | 'blocked' | 'failed';
+
+async function startCamera(ask: () => Promise<PermissionResponse>): Promise<CameraState> {
+  try {
+    const [permission] = await Promise.all([ask(), loadDecoder()]);
+    if (permission.granted) return 'ready';
+    return permission.canAskAgain ? 'denied' : 'blocked';
+  } catch {
+    return 'failed';
+  }
+}
+
+/** Asks for the camera, and says whether it can be shown. */
+export function useCamera() {
+  const [state, setState] = useState<CameraState>('starting');
+  const [, ask] = useCameraPermissions({ get: false });
+  useEffect(() => void startCamera(ask).then(setState), [ask]);
+
+  async function retry() {
+    setState('starting');
+    const next = await startCamera(ask);
+    setState(next);
+    if (next === 'blocked') await Linking.openSettings();
+  }
+
+  return { state, retry: () => void retry(), fail: () => setState('failed') };
+}
