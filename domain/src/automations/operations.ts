@@ -1,1 +1,23 @@
-export const automationOperations = {};
+import { z } from 'zod';
+import { id } from '../fields';
+import { operation } from '../operation';
+import { automationForm } from './form';
+import { AUTOMATION_KINDS } from './model';
+
+export const automationOperations = {
+  'automations.save': operation(
+    'owner',
+    z.object({
+      channelId: id,
+      kind: z.enum(AUTOMATION_KINDS),
+      enabled: z.boolean(),
+      form: automationForm,
+    }),
+  ),
+
+  /** How many members win-back would go to if it were switched on now. */
+  'automations.countLapsed': operation(
+    'owner',
+    z.object({ channelId: id, inactiveDays: automationForm.shape.inactiveDays }),
+  ).returning<{ count: number }>(),
+};

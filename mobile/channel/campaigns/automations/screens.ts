@@ -1,1 +1,1 @@
-export {};
+export { AutomationScreen } from './AutomationScreen';

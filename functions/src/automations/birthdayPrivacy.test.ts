@@ -1,0 +1,81 @@
+import { DAY } from '@pipfold/domain/time';
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { automate, GIFT } from '../../test/automations';
+import { publishPip } from '../../test/campaigns';
+import { collect } from '../../test/coupons';
+import { createTestServer, refusal } from '../../test/testServer';
+import { readAll } from '../core/database';
+
+// What firestore.rules opens to an owner, but for the totals, of which they read one book.
+const OWNER_READS = `activity audiences automations campaigns channels channelTags coupons links
+  members pips staffRoles stampCards stampProgress`.split(/\s+/);
+
+let server, shop, birthday;
+beforeEach(async () => {
+  server = createTestServer();
+  shop = await server.addChannel();
+  birthday = await automate(server, shop, 'birthday', { coupon: GIFT });
+});
+
+const asOwner = (name, input) => server.call(shop.owner, name, { ...shop, ...input });
+const reportFor = (from, to) => asOwner('report', { range: { from, to } });
+
+const allTheOwnerSees = () =>
+  Promise.all([
+    ...OWNER_READS.map((name) => readAll(server.db[name])),
+    readAll(server.db.dayTotals.where('book', '==', 'open')),
+    readAll(server.db.monthTotals.where('book', '==', 'open')),
+    reportFor('2027-03-10', '2027-03-10'),
+  ]);
+
+async function celebrate(members) {
+  for (const member of members) {
+    await server.call(member, 'account.saveProfile', {
+      displayName: member.displayName,
+      birthMonth: 3,
+    });
+  }
+  await server.runJobs();
+  await server.sweep();
+  for (const member of members) {
+    await server.call(member, 'pips.view', birthday);
+    await collect(server, member, birthday.couponId, birthday.pipId);
+  }
+}
+
+const addMembers = (count) => Promise.all(range(count).map(() => server.addMember(shop.channel)));
+
+describe('a birthday', () => {
+  it('changes nothing that the owner can see, however many came before it', async () => {
+    const [watched, ...others] = await addMembers(7);
+    await celebrate(others);
+    const before = await allTheOwnerSees();
+    await celebrate([watched]);
+    expect(await allTheOwnerSees()).toEqual(before);
+  });
+
+  it.each([
+    [4, null],
+    [5, 5],
+  ])('of %i people is reported as %s for any day of the finished month', async (people, shown) => {
+    await celebrate(await addMembers(people));
+    server.advance(30 * DAY);
+    for (const day of ['2027-03-10', '2027-03-11']) {
+      expect((await reportFor(day, day)).birthdays).toMatchObject([
+        { month: '2027-03', funnel: { reached: shown, views: shown, collects: shown } },
+      ]);
+    }
+  });
+
+  it('cannot be found by counting, withdrawing or attaching its coupon', async () => {
+    const { couponId } = birthday;
+    await celebrate(await addMembers(1));
+    for (const name of ['coupons.stock', 'coupons.withdraw']) {
+      await expect(asOwner(name, { couponId })).rejects.toMatchObject(refusal('notFound'));
+    }
+    await expect(publishPip(server, shop, { couponId })).rejects.toMatchObject(
+      refusal('couponUnavailable'),
+    );
+  });
+});
