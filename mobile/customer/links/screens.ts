@@ -1,1 +1,1 @@
-export {};
+export { LinkScreen } from './LinkScreen';
