@@ -4,8 +4,8 @@ import { useUserId } from '@/lib/session/useUser';
 // Each one counted is a read at every start, and the badge says "9+" from here on.
 const MOST_COUNTED = 10;
 
-export function useUnreadCount() {
-  const unread = useList(
+function useSomeUnread() {
+  const { data = [] } = useList(
     'notifications',
     {
       where: [
@@ -16,5 +16,12 @@ export function useUnreadCount() {
     },
     { live: true, offline: true },
   );
-  return unread.data?.length ?? 0;
+  return data;
+}
+
+export const useUnreadCount = () => useSomeUnread().length;
+
+export function useMayBeUnread(refId: string) {
+  const unread = useSomeUnread();
+  return unread.length === MOST_COUNTED || unread.some((item) => item.refId === refId);
 }

@@ -1,0 +1,121 @@
+import type { InboxItem } from '@pipfold/domain/inbox/model';
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Clock from 'lucide-react-native/icons/clock';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Gift from 'lucide-react-native/icons/gift';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useNow } from '@/lib/data/useNow';
+import { formatRelative } from '@/lib/format/dates';
+import { radii } from '@/lib/theme/tokens';
+import { ChannelLogo } from './ChannelLogo';
+import { Badge } from './ui/Badge';
+import { IconDisc } from './ui/IconDisc';
+import { Text } from './ui/Text';
+import type { Tone } from './ui/tones';
+
+const MARKS: Record<InboxItem['kind'], { icon: LucideIcon; tone: Tone } | null> = {
+  pip: null,
+  test: { icon: FlaskConical, tone: 'info' },
+  expiring: { icon: Clock, tone: 'warning' },
+  withdrawn: { icon: Ban, tone: 'danger' },
+  stampReady: { icon: Gift, tone: 'success' },
+  added: { icon: UserPlus, tone: 'info' },
+  ownershipOffered: { icon: KeyRound, tone: 'info' },
+  closed: { icon: Ban, tone: 'danger' },
+};
+
+const ROW = 'flex-row items-start gap-3 p-4';
+const THUMBNAIL = { width: 56, height: 56, borderRadius: radii.input };
+
+type Props = {
+  item: Pick<InboxItem, 'channel' | 'kind' | 'title' | 'body' | 'sentAt' | 'readAt'>;
+  imageUrl?: string | null;
+  /** Set once the offer that the item is about can no longer be had. */
+  outcome?: 'ended' | 'used';
+  onPress?: () => void;
+};
+
+/** One message, as the Inbox lists it and as the pip editor previews it. */
+export function InboxRow({ item, imageUrl, outcome, onPress }: Props) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const mark = MARKS[item.kind];
+  const isUnread = item.readAt === null;
+
+  const content = (
+    <>
+      <View>
+        <ChannelLogo channel={item.channel} size={44} />
+        {mark && (
+          <View className="absolute -bottom-[8px] -end-[8px] rounded-full border-2 border-surface">
+            <IconDisc {...mark} size={24} />
+          </View>
+        )}
+      </View>
+      <View className="flex-1 gap-0.5 ps-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" weight="medium" tone="muted" numberOfLines={1} className="flex-1">
+            {item.channel.name}
+          </Text>
+          <Text variant="caption" tone={isUnread ? 'accent' : 'muted'}>
+            {formatRelative(Math.min(item.sentAt, now), now)}
+          </Text>
+          {isUnread && (
+            <View
+              role="img"
+              aria-label={t('inbox.unread')}
+              className="size-2 rounded-full bg-accent"
+            />
+          )}
+        </View>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 gap-0.5">
+            <Text
+              weight={isUnread ? 'semibold' : 'regular'}
+              tone={outcome ? 'muted' : 'ink'}
+              numberOfLines={2}
+            >
+              {item.title}
+            </Text>
+            {item.body ? (
+              <Text
+                variant="small"
+                tone="muted"
+                numberOfLines={item.kind === 'pip' ? 2 : undefined}
+              >
+                {item.body}
+              </Text>
+            ) : null}
+          </View>
+          {imageUrl ? (
+            <View className={clsx(outcome && 'opacity-50')}>
+              <Image source={imageUrl} recyclingKey={imageUrl} alt="" style={THUMBNAIL} />
+            </View>
+          ) : null}
+        </View>
+        {outcome && (
+          <View className="pt-1.5">
+            <Badge label={t(`inbox.outcome.${outcome}`)} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={clsx(ROW, 'hover:bg-page active:bg-sunken')}
+    >
+      {content}
+    </Pressable>
+  );
+}
