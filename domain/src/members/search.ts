@@ -8,6 +8,7 @@ const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 // Names in these scripts have no spaces, so any character may start a word.
 const UNSPACED =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+const SPACE_BETWEEN_UNSPACED = new RegExp(`(?<=${UNSPACED.source}) (?=${UNSPACED.source})`, 'gu');
 // As people copy it from a card: "No. 123456", "#123456", "123 456".
 const MEMBER_NUMBER = /^(?:no\.?|#)?[\s-]*\d[\d\s-]*$/;
 
@@ -23,7 +24,7 @@ const tailsOf = (word: string) =>
 
 /** "O'Brien" gives "o", "brien" and "obrien". */
 const wordsOf = ({ displayName, memberNo }: Searchable) =>
-  [...foldText(displayName).split(' '), memberNo]
+  [...foldText(displayName).replace(SPACE_BETWEEN_UNSPACED, '').split(' '), memberNo]
     .map(partsOf)
     .flatMap((parts) => [...parts, parts.join('')])
     .flatMap(tailsOf);

@@ -2,6 +2,7 @@ import { criteriaOf, type Criteria } from '@pipfold/domain/audiences/criteria';
 import type { Audience } from '@pipfold/domain/audiences/model';
 import type { Channel } from '@pipfold/domain/channels/model';
 import type { Context } from '../core/context';
+import { countOf } from '../core/database';
 import { startOfDay } from '../core/zones';
 
 export type ChannelZone = Pick<Channel, 'id' | 'timeZone'>;
@@ -40,7 +41,5 @@ export function audienceQuery(context: Context, channel: ChannelZone, audience: 
 }
 
 /** Billed as one read for each thousand members counted. */
-export async function countAudience(context: Context, channel: ChannelZone, audience: Audience) {
-  const { query } = audienceQuery(context, channel, audience);
-  return (await query.count().get()).data().count;
-}
+export const countAudience = (context: Context, channel: ChannelZone, audience: Audience) =>
+  countOf(audienceQuery(context, channel, audience).query);

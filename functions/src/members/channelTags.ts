@@ -6,7 +6,7 @@ import type { Work } from '../core/work';
 /** Half-way through a rename, only some of the members have either name. */
 export function requireSettled(channelTags: ChannelTags | undefined, tags: string[]) {
   const { from, to } = channelTags?.retagging ?? {};
-  if (tags.some((tag) => tag === from || tag === to)) refuse('busy');
+  if (tags.some((tag) => tag === from || tag === to)) refuse('tagChanging');
 }
 
 /** Adds the tags that are new to the channel's list. */

@@ -7,6 +7,7 @@ import { refuse } from '@pipfold/domain/refusals';
 import { pick } from 'es-toolkit';
 import { randomInt } from 'node:crypto';
 import { record } from '../activity/recorder';
+import { markDue } from '../automations/markDue';
 import type { Work } from '../core/work';
 
 const SHARED_FIELDS = ['tier', 'points', 'lastVisitAt', 'status'] as const;
@@ -70,6 +71,7 @@ export async function enrol(work: Work, channel: Channel, user: User, cashierId?
   if (!user.displayName) refuse('nameRequired');
 
   record(work, channel, { userId: user.id, cashierId }, { kind: 'joined' });
+  markDue(work, channel.id, user.id);
   return existing
     ? updateMember(work, existing, { status: 'active', displayName: user.displayName })
     : createMember(work, channel, user);

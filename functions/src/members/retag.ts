@@ -1,7 +1,10 @@
+import { filterOf } from '@pipfold/domain/audiences/edit';
+import type { Audience } from '@pipfold/domain/audiences/model';
 import type { ChannelTags, Retagging } from '@pipfold/domain/members/model';
 import { changeTags } from '@pipfold/domain/members/tags';
 import { refuse } from '@pipfold/domain/refusals';
 import { isEqual } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
 import type { ChannelCall } from '../core/handler';
 import { startJob, type Job, type JobStep } from '../core/jobs';
 import { once } from '../core/once';
@@ -42,13 +45,19 @@ const retagMembers = whileRetagging(async (work, params) => {
 
 // A deleted tag stays in its audiences, where it matches nobody. Taking it out would widen them.
 const renameInAudiences = whileRetagging(async (work, params) => {
-  if (!params.to) return;
-  const { audiences } = work.db;
-  for (const { id, filter } of await work.query(
-    audiences.where('channelId', '==', params.channelId),
-  )) {
-    if (!filter.tags?.includes(params.from)) continue;
-    work.update(audiences.doc(id), { filter: { ...filter, tags: retagged(filter.tags, params) } });
+  const { channelId, from, to } = params;
+  if (!to) return;
+
+  const { audiences, campaigns } = work.db;
+  const naming = <Doc>(collection: Query<Doc>, field: string) =>
+    work.query(collection.where('channelId', '==', channelId).where(field, 'array-contains', from));
+  const renamed = (audience: Audience) => retagged(filterOf(audience).tags ?? [], params);
+
+  for (const { id, filter } of await naming(audiences, 'filter.tags')) {
+    work.update(audiences.doc(id), { filter: { ...filter, tags: renamed(filter) } });
+  }
+  for (const { id, draft } of await naming(campaigns, 'draft.audience.tags')) {
+    work.update(campaigns.doc(id), { 'draft.audience.tags': renamed(draft.audience) });
   }
 });
 
@@ -69,7 +78,7 @@ export const startRetagging = (call: ChannelCall, retagging: Retagging) =>
       const ref = work.db.channelTags.doc(call.channel.id);
       const list = await work.get(ref);
       if (!list?.tags.includes(retagging.from)) refuse('notFound');
-      if (list.retagging) refuse('busy');
+      if (list.retagging) refuse('tagChanging');
       if (retagging.from === retagging.to) return;
 
       work.update(ref, { retagging });

@@ -1,0 +1,51 @@
+import type { Audience, AudienceSize } from '@pipfold/domain/audiences/model';
+import { t } from 'i18next';
+import { View } from 'react-native';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { formatPercent } from '@/lib/format/numbers';
+import { listed } from './describeAudience';
+import { useAudienceSize } from './useAudienceSize';
+
+type Props = { audience: Audience };
+
+function whoIsIn({ count, total, names }: AudienceSize) {
+  if (total === 0) return t('audiences.size.noMembers');
+  if (count === 0) return t('audiences.size.nobody');
+  const others = count - names.length;
+  return listed(
+    others > 0 ? [...names, t('audiences.size.others', { count: others })] : names,
+    'and',
+  );
+}
+
+/** An audience's live count, its share of all members and a few of its names. */
+export function AudienceCount({ audience }: Props) {
+  const { data: size, isFetching } = useAudienceSize(audience);
+  const share = size?.total ? size.count / size.total : null;
+  const headline = size
+    ? t('audiences.size.share', { matching: size.count, count: size.total })
+    : t(isFetching ? 'audiences.size.counting' : 'audiences.size.failed');
+
+  return (
+    <View className="gap-2">
+      <View aria-live="polite" className="flex-row items-baseline justify-between gap-3">
+        <Text variant="heading" tone={size ? 'ink' : 'muted'} className="shrink">
+          {headline}
+        </Text>
+        <Text variant="label" tone="muted">
+          {formatPercent(share)}
+        </Text>
+      </View>
+      <ProgressBar value={share ?? 0} label={t('audiences.size.shareLabel')} />
+      <Text
+        variant="small"
+        tone={share === 0 ? 'warning' : 'muted'}
+        numberOfLines={2}
+        className="min-h-5"
+      >
+        {size && whoIsIn(size)}
+      </Text>
+    </View>
+  );
+}
