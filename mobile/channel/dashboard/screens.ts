@@ -1,1 +1,1 @@
-export {};
+export { DashboardScreen } from './DashboardScreen';

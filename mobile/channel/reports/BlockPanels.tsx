@@ -33,7 +33,7 @@ const VIEWS: Record<Block['chart'], { Chart: ComponentType<Props>; firstRows?: n
 };
 
 /** One block of a report: a chart, the table behind it, and what to do about it. */
-function BlockPanel({ block }: Props) {
+function BlockPanel({ block, headingLevel }: Props & { headingLevel: number }) {
   const { t } = useTranslation();
   const [asTable, setAsTable] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
@@ -49,7 +49,7 @@ function BlockPanel({ block }: Props) {
     >
       <View className="flex-row gap-2">
         <View className="flex-1 gap-0.5">
-          <Text variant="heading" role="heading" aria-level={3}>
+          <Text variant="heading" role="heading" aria-level={headingLevel}>
             {title}
           </Text>
           {summary ? (
@@ -105,11 +105,17 @@ function BlockPanel({ block }: Props) {
 }
 
 /** Blocks two abreast where there is room. One left over takes the whole row. */
-export function BlockPanels({ blocks }: { blocks: Block[] }) {
+export function BlockPanels({
+  blocks,
+  headingLevel = 3,
+}: {
+  blocks: Block[];
+  headingLevel?: number;
+}) {
   return (
     <View className="flex-row flex-wrap gap-3">
       {blocks.map((block, index) => (
-        <BlockPanel key={`${index} ${block.title}`} block={block} />
+        <BlockPanel key={`${index} ${block.title}`} block={block} headingLevel={headingLevel} />
       ))}
     </View>
   );

@@ -29,7 +29,7 @@ function Tile({ headline }: { headline: Headline }) {
         </View>
         {before !== undefined && (
           <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            {change ? (
+            {change && (change > 0 || !headline.unfinished) ? (
               <Badge
                 label={changeText(headline)}
                 tone={change > 0 ? 'success' : 'neutral'}

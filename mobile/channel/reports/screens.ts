@@ -1,1 +1,2 @@
-export {};
+export { ActivityLogScreen } from '../activity/ActivityLogScreen';
+export { ReportsScreen } from './ReportsScreen';

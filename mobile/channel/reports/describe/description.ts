@@ -21,6 +21,8 @@ export interface Headline {
   before?: number | Rate;
   /** When `before` was, if it is not the period before: "last Friday". */
   when?: string;
+  /** The count is still rising, so being behind `before` means nothing yet. */
+  unfinished?: boolean;
   href?: Href;
 }
 

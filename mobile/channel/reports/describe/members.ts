@@ -8,7 +8,7 @@ import { membersHref } from '@/channel/members/membersHref';
 import type { Block, Chapter, Link } from './description';
 import { emptyWhen, metric, overTime, tableOf } from './tables';
 
-export const inviteLink = (): Link => ({
+const inviteLink = (): Link => ({
   label: t('reports.members.invite'),
   href: '/office/invite',
 });

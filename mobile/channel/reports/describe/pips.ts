@@ -15,7 +15,7 @@ export const automationHead = (kind: AutomationKind): RowHead => ({
   href: `/office/automation/${kind}`,
 });
 
-export const funnelTable = (pips: { head: RowHead; counts: Counts }[]) =>
+const funnelTable = (pips: { head: RowHead; counts: Counts }[]) =>
   tableOf(t('reports.pips.pip'), pips, ({ head }) => head, [
     ...FUNNEL.map(metric),
     { label: t('reports.rate.view'), of: ({ counts }) => viewRate(counts), tableOnly: true },

@@ -1,16 +1,15 @@
-import type { TeamReport } from '@pipfold/domain/reports/model';
+import { hasCounts } from '@pipfold/domain/reports/figures';
+import type { CashierFigures, Report } from '@pipfold/domain/reports/model';
 import { t } from 'i18next';
 import { logHref } from '@/channel/activity/logFilter';
 import type { Block, Chapter } from './description';
-import { metric, tableOf } from './tables';
-
-type Team = Pick<TeamReport, 'range' | 'cashiers'>;
+import { emptyWhen, metric, tableOf } from './tables';
 
 const AT_THE_TILL = ['stamps', 'redemptions', 'rewards', 'checkIns', 'joins', 'undos'] as const;
 
 export const cashierName = (name?: string | null) => name ?? t('reports.team.former');
 
-export const cashierTotals = ({ cashiers }: Team): Block => ({
+export const cashierTotals = (cashiers: CashierFigures[]): Block => ({
   title: t('reports.team.totals'),
   chart: 'table',
   fullWidth: true,
@@ -22,7 +21,16 @@ export const cashierTotals = ({ cashiers }: Team): Block => ({
   ),
 });
 
-export function describeTeam(team: Team): Chapter {
-  const action = { label: t('reports.team.openLog'), href: logHref({ range: team.range }) };
-  return { title: t('reports.team.title'), blocks: [{ ...cashierTotals(team), action }] };
+export function describeTeam({ range, cashiers }: Report): Chapter {
+  const action = { label: t('reports.team.openLog'), href: logHref({ range }) };
+  return {
+    title: t('reports.team.title'),
+    blocks: [
+      {
+        ...cashierTotals(cashiers),
+        ...emptyWhen(!cashiers.some(({ counts }) => hasCounts(counts)), t('reports.team.none')),
+        action,
+      },
+    ],
+  };
 }

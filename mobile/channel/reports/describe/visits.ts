@@ -1,7 +1,7 @@
 import type { Counts } from '@pipfold/domain/activity/model';
 import { countOf } from '@pipfold/domain/reports/figures';
 import { busiestHour } from '@pipfold/domain/reports/findings';
-import type { Report } from '@pipfold/domain/reports/model';
+import type { Report, Timeline } from '@pipfold/domain/reports/model';
 import { range } from 'es-toolkit';
 import { t } from 'i18next';
 import { formatHour, formatLongWeekday, formatWeekday } from '@/lib/format/dates';
@@ -28,7 +28,7 @@ export function hoursTable(days: { label: string; visits: number[] }[]) {
 const returning = ({ counts }: { counts: Counts }) =>
   countOf(counts, 'visits') - countOf(counts, 'firstVisits');
 
-const byKind = (report: Report): Block => ({
+export const visitsByKind = (report: Timeline): Block => ({
   title: t('reports.visits.byKind'),
   summary: t('reports.visits.byKindSummary', {
     share: rateText({ part: returning(report), whole: countOf(report.counts, 'visits') }),
@@ -59,5 +59,5 @@ function busyHours(report: Report): Block[] {
 
 export const describeVisits = (report: Report): Chapter => ({
   title: t('reports.visits.title'),
-  blocks: [byKind(report), ...busyHours(report)],
+  blocks: [visitsByKind(report), ...busyHours(report)],
 });
