@@ -1,0 +1,45 @@
+import type { Audience } from '@pipfold/domain/audiences/model';
+import { seatId } from '@pipfold/domain/ids';
+import { MEMBER_LIMITS, type MemberCursor, type MemberPage } from '@pipfold/domain/members/model';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+import { callOperation } from '@/lib/api/callOperation';
+import { queryKeys } from '@/lib/data/queryKeys';
+import { useDoc } from '@/lib/data/useDoc';
+import { useOffice } from '@/lib/session/useOffice';
+import { useChannelTags } from '../audiences/queries';
+
+export const useMember = (userId: string) =>
+  useDoc('members', seatId(useOffice().channel.id, userId), { live: true });
+
+function combine({ pages }: { pages: MemberPage[] }) {
+  const last = pages.at(-1);
+  return {
+    // An undone visit can move a member to a later page while the list is being scrolled.
+    members: uniqBy(
+      pages.flatMap((page) => page.members),
+      (member) => member.id,
+    ),
+    count: pages[0]?.count ?? null,
+    /** A search stopped before it had a page of matches. Going on is the person's choice. */
+    isPaused: Boolean(last?.next && last.members.length < MEMBER_LIMITS.page),
+  };
+}
+
+export function useMemberList(audience: Audience, search: string) {
+  const input = { channelId: useOffice().channel.id, audience, search };
+  // A rename goes on after its request has answered, so the list is read again when it ends.
+  const retagging = useChannelTags().data?.retagging;
+
+  return useInfiniteQuery({
+    queryKey: queryKeys.operationPages('members.list', { ...input, retagging }),
+    queryFn: ({ pageParam: after }) => callOperation('members.list', { ...input, after }),
+    initialPageParam: null as MemberCursor | null,
+    getNextPageParam: (page) => page.next,
+    select: combine,
+    subscribed: useIsFocused(),
+  });
+}
+
+export type MemberListQuery = ReturnType<typeof useMemberList>;
