@@ -80,3 +80,14 @@ export interface Grant {
   /** For an automatic pip's coupon: one for each delivery. */
   copies?: number;
 }
+
+export interface PublishedCampaign<
+  Kind extends CampaignKind = CampaignKind,
+> extends Campaign<Kind> {
+  visibility: Visibility;
+  recipientCount: number;
+  startsAt: Instant;
+}
+
+export const isPublished = (campaign: Campaign): campaign is PublishedCampaign =>
+  campaign.status !== 'draft';
