@@ -1,1 +1,2 @@
-export {};
+export { CampaignsScreen } from './CampaignsScreen';
+export { CampaignScreen } from './page/CampaignScreen';

@@ -1,1 +1,1 @@
-export {};
+export { PipScreen } from './PipScreen';

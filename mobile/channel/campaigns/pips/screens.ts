@@ -1,1 +1,2 @@
-export {};
+export { PipEditorScreen } from './PipEditorScreen';
+export { RecipientsScreen } from './results/RecipientsScreen';

@@ -1,0 +1,37 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { callOperation } from '@/lib/api/callOperation';
+import { queryKeys } from '@/lib/data/queryKeys';
+import { useDoc } from '@/lib/data/useDoc';
+import { useList } from '@/lib/data/useList';
+import { useOffice } from '@/lib/session/useOffice';
+
+const MOST_COUPONS_OFFERED = 100;
+
+export const useCoupon = (couponId: string) => useDoc('coupons', couponId);
+
+/** Live, so that a coupon made from inside the pip editor shows at once. */
+export const useAttachableCoupons = () =>
+  useList(
+    'campaigns',
+    {
+      where: [
+        ['channelId', '==', useOffice().channel.id],
+        ['kind', '==', 'coupon'],
+        ['status', 'in', ['live', 'scheduled']],
+      ],
+      orderBy: ['updatedAt', 'desc'],
+      limit: MOST_COUPONS_OFFERED,
+    },
+    { live: true },
+  );
+
+export function useRecipients(campaignId: string) {
+  const pip = { channelId: useOffice().channel.id, campaignId };
+  return useInfiniteQuery({
+    queryKey: queryKeys.operationPages('pips.recipients', pip),
+    queryFn: ({ pageParam: after }) => callOperation('pips.recipients', { ...pip, after }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ recipients }) => recipients),
+  });
+}
