@@ -1,5 +1,5 @@
 import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
-import { distanceKm, type Position } from '../places/geo';
+import { distanceKm, type Circle, type Position } from '../places/geo';
 import type { Channel } from './model';
 
 export const SEARCH_RADIUS_KM = { min: 1, usual: 10, max: 50 } as const;
@@ -8,11 +8,6 @@ const PAGE_SIZE = 20;
 const FIRST_RING_KM = 0.3;
 // geofire measures its cells on an ellipsoid and distances on a sphere. They differ by up to 0.5%.
 const COVER_MARGIN = 1.01;
-
-export interface Circle {
-  center: Position;
-  radiusKm: number;
-}
 
 export type NearbyChannel = Channel & { distanceKm: number };
 

@@ -5,6 +5,11 @@ export interface Position {
   lng: number;
 }
 
+export interface Circle {
+  center: Position;
+  radiusKm: number;
+}
+
 /** Pixels east and south of the flat world's top left corner. */
 export type Point = [x: number, y: number];
 

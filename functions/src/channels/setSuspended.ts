@@ -3,11 +3,13 @@ import type { Context } from '../core/context';
 import { transact } from '../core/transact';
 import { updateChannel } from './updateChannel';
 
-/** For an operator only, so no operation leads here. Resolves with the channel as it was before. */
+/** For an operator only, so no operation leads here. */
 export const setSuspended = (context: Context, channelId: string, suspended: boolean) =>
   transact(context, async (work) => {
     const channel = await work.get(work.db.channels.doc(channelId));
     if (!channel || channel.status === 'closing') refuse('notFound');
-    updateChannel(work, channel, { status: suspended ? 'suspended' : 'active' });
-    return channel;
+
+    const status = suspended ? 'suspended' : 'active';
+    updateChannel(work, channel, { status });
+    return { name: channel.name, status };
   });

@@ -1,1 +1,3 @@
-export {};
+export { ChannelProfileScreen } from './ChannelProfileScreen';
+export { ChannelSettingsScreen } from './ChannelSettingsScreen';
+export { NewChannelScreen } from './NewChannelScreen';

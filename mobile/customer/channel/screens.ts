@@ -1,1 +1,1 @@
-export {};
+export { ChannelScreen } from './ChannelScreen';

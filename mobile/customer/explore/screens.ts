@@ -1,1 +1,1 @@
-export {};
+export { ExploreScreen } from './ExploreScreen';

@@ -1,0 +1,136 @@
+import { MOST_CHANNELS_OWNED } from '@pipfold/domain/channels/model';
+import { seatId } from '@pipfold/domain/ids';
+import { range, uniq } from 'es-toolkit';
+import { geohashForLocation } from 'geofire-common';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { addCrowd, publishPip } from '../../test/campaigns';
+import { CHANNEL_FORM, createTestServer, refusal } from '../../test/testServer';
+import { readAll } from '../core/database';
+import { refreshCards } from './refreshCards';
+
+let server, shop;
+beforeEach(async () => {
+  server = createTestServer();
+  shop = await server.addChannel();
+});
+
+const create = (changes, extra) =>
+  server.call(shop.owner, 'channels.create', { ...CHANNEL_FORM, ...changes }, extra);
+const save = (changes, user = shop.owner) =>
+  server.call(user, 'channels.update', {
+    ...CHANNEL_FORM,
+    channelId: shop.channelId,
+    logoUrl: null,
+    ...changes,
+  });
+const stored = (channelId = shop.channelId) => server.read(server.db.channels.doc(channelId));
+const cardNames = async () =>
+  uniq((await readAll(server.db.memberships)).map(({ channel }) => channel.name));
+
+/** The names that the map's query finds within a few kilometres of a spot. */
+async function listed(listing, { lat, lng } = CHANNEL_FORM) {
+  const cell = geohashForLocation([lat, lng], 5);
+  const query = server.db.channels
+    .where('listings', 'array-contains', listing)
+    .where('geohash', '>=', cell)
+    .where('geohash', '<', `${cell}~`)
+    .orderBy('geohash');
+  return (await readAll(query)).map(({ name }) => name);
+}
+
+describe('creating a channel', () => {
+  it('makes its creator the owner, and puts it on the map among the quiet shops', async () => {
+    const role = await server.read(server.db.staffRoles.doc(seatId(shop.channelId, shop.owner.id)));
+    expect(role.role).toBe('owner');
+    expect(await listed('quiet:all')).toEqual(['Corner Café']);
+    expect(await listed('offers:all')).toEqual([]);
+  });
+
+  it('tidies what was typed, and takes no field that is the server’s to set', async () => {
+    const { channelId } = await create({
+      name: '  Two   Beans ',
+      ownerId: 'x',
+      status: 'suspended',
+    });
+    expect(await stored(channelId)).toMatchObject({
+      name: 'Two Beans',
+      ownerId: shop.owner.id,
+      status: 'active',
+    });
+  });
+
+  it.each([
+    [{ name: ' x ' }, 'invalidInput'],
+    [{ name: 'x'.repeat(61) }, 'invalidInput'],
+    [{ area: ' ' }, 'placeRequired'],
+    [{ lat: 89 }, 'invalidInput'],
+    [{ timeZone: 'Mars/Olympus' }, 'invalidInput'],
+    [{ currency: 'dollars' }, 'invalidInput'],
+  ])('refuses %o', async (changes, code) => {
+    await expect(create(changes)).rejects.toMatchObject(refusal(code));
+  });
+
+  it('happens once when the request is repeated', async () => {
+    const first = await create({}, { requestId: 'again' });
+    expect(await create({}, { requestId: 'again' })).toEqual(first);
+    expect(await readAll(server.db.channels)).toHaveLength(2);
+  });
+
+  it('stops at the limit, even when two requests race for the last place', async () => {
+    for (const _ of range(MOST_CHANNELS_OWNED - 2)) await create();
+    const results = await Promise.allSettled([create(), create()]);
+
+    expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['tooManyChannels']);
+    expect(await readAll(server.db.channels)).toHaveLength(MOST_CHANNELS_OWNED);
+  });
+});
+
+describe('changing a channel', () => {
+  it('is for its owner alone', async () => {
+    for (const user of [await server.addStaff(shop.channel), (await server.addChannel()).owner]) {
+      await expect(save({ name: 'Mine' }, user)).rejects.toMatchObject(refusal('notAllowed'));
+    }
+  });
+
+  it('moves it on the map, with its offers and under its new category', async () => {
+    const lisbon = { lat: 38.72, lng: -9.14 };
+    await publishPip(server, shop, { isPublic: true, category: 'retail' });
+    await save({ ...lisbon, category: 'beauty' });
+
+    expect(await listed('offers:all')).toEqual([]);
+    expect(await listed('offers:food', lisbon)).toEqual([]);
+    expect(await listed('offers:beauty', lisbon)).toEqual(['Corner Café']);
+    expect(await listed('offers:retail', lisbon)).toEqual(['Corner Café']);
+  });
+
+  it('refuses a logo that is kept elsewhere', async () => {
+    await expect(save({ logoUrl: 'https://example.test/logo.png' })).rejects.toMatchObject(
+      refusal('imageUnreadable'),
+    );
+  });
+
+  it('leaves the cards alone when nothing on them changes', async () => {
+    await save({ address: '2 Main Street', currency: 'CAD' });
+    expect(await stored()).toMatchObject({ address: '2 Main Street', currency: 'CAD' });
+    expect(await readAll(server.db.jobs)).toEqual([]);
+  });
+
+  it('reaches every card, though the job stops halfway and the name changes again', async () => {
+    await addCrowd(server, shop.channel, 230);
+    await save({ name: 'First Try' });
+    await refreshCards.steps[0](await server.context(), { channelId: shop.channelId }, null);
+    expect((await cardNames()).sort()).toEqual(['Corner Café', 'First Try']);
+
+    await save({ name: 'Final Name' });
+    await server.runJobs();
+    expect(await cardNames()).toEqual(['Final Name']);
+  });
+
+  it('reaches the card of someone who left, in case they come back', async () => {
+    const member = await server.addMember(shop.channel);
+    await server.call(member, 'members.leave', { channelId: shop.channelId });
+    await save({ name: 'New Name' });
+    await server.runJobs();
+    expect(await cardNames()).toEqual(['New Name']);
+  });
+});

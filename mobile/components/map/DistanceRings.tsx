@@ -1,0 +1,52 @@
+import { kmPerPixel, type Circle as Area, type Point } from '@pipfold/domain/places/geo';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { formatDistance } from '@/lib/format/numbers';
+import { useColors } from '@/lib/theme/useColors';
+import { toScreen, type Camera } from './camera';
+import { MapText } from './MapText';
+import { ROUND_DISTANCES_KM } from './roundDistances';
+
+// In pixels. Smaller rings would crowd the middle, and larger ones are slow to dash.
+const INNER_RING = { smallest: 60, largest: 2000 };
+
+/** The edge of the searched circle, and the round distances inside it that suit the zoom. */
+export function ringsOf(camera: Camera, { center, radiusKm }: Area) {
+  const [cx, cy] = toScreen(camera, center);
+  return [...ROUND_DISTANCES_KM.filter((km) => km <= radiusKm * 0.75), radiusKm].flatMap((km) => {
+    const r = km / kmPerPixel(center.lat, camera.zoom);
+    const isEdge = km === radiusKm;
+    if (!isEdge && (r < INNER_RING.smallest || r > INNER_RING.largest)) return [];
+    return { km, isEdge, circle: { cx, cy, r }, labelAt: [cx, cy - r] as Point };
+  });
+}
+
+type Props = { camera: Camera; rings: ReturnType<typeof ringsOf> };
+
+/** Rings that show how far things are from the middle of a search. */
+export function DistanceRings({ camera, rings }: Props) {
+  const { accent } = useColors();
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0">
+      <Svg width={camera.width} height={camera.height}>
+        {rings.map(({ km, isEdge, circle, labelAt }) => (
+          <Fragment key={km}>
+            <Circle
+              {...circle}
+              fill="none"
+              stroke={accent}
+              strokeOpacity={isEdge ? 0.7 : 0.45}
+              strokeWidth={1.5}
+              strokeLinecap="round"
+              strokeDasharray={isEdge ? undefined : '0.5 6'}
+            />
+            <MapText at={labelAt} size={11} color={accent} strong>
+              {formatDistance(km)}
+            </MapText>
+          </Fragment>
+        ))}
+      </Svg>
+    </View>
+  );
+}
