@@ -91,4 +91,5 @@ export default defineConfig(
     rules: forbid(workspaces('functions', 'dev', 'e2e', 'bench')),
   },
   { files: ['dev/**/*.{ts,tsx}'], rules: forbid(workspaces('e2e', 'bench'), everyIcon) },
+  { files: ['dev/desk/page/*.js'], languageOptions: { globals: globals.browser } },
 );

@@ -5,6 +5,7 @@ import { serverTestOffset } from './dev/stack/ports';
 
 export default defineConfig({
   test: {
+    silent: 'passed-only',
     projects: [
       {
         resolve: { alias: { '@': path.join(import.meta.dirname, 'mobile') } },

@@ -1,6 +1,8 @@
 /** The `demo-` prefix tells every Firebase tool that no real project stands behind the id. */
 export const PROJECT_ID = 'demo-pipfold';
 export const REGION = 'us-central1';
+/** The Auth emulator takes any key. */
+export const API_KEY = 'dev';
 export const LOOPBACK = '127.0.0.1';
 
 /** The ports of one local stack. Stacks run side by side at different offsets. */
@@ -27,6 +29,7 @@ export function urlsAt(offset: number, host: string = LOOPBACK) {
   return {
     app: `http://${host}:${ports.app}`,
     desk: `http://${host}:${ports.desk}`,
+    hub: `http://${host}:${ports.hub}`,
     auth: `http://${host}:${ports.auth}`,
     firestore: `http://${host}:${ports.firestore}`,
     functions: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,

@@ -1,14 +1,10 @@
-import { requireEmulatorTools, startEmulators } from '../stack/emulators';
+import { startEmulators } from '../stack/emulators';
 import { requireFreePorts, serverTestOffset } from '../stack/ports';
-import { runCommand, stopRequested } from './runCommand';
+import { runUntilStopped } from './runCommand';
 
-await runCommand(async () => {
-  const stopped = stopRequested();
+await runUntilStopped(async ({ onStop, onCrash }) => {
   const offset = serverTestOffset();
-  await requireEmulatorTools();
   await requireFreePorts(offset);
-  const stop = await startEmulators({ offset });
+  onStop(await startEmulators({ offset, onCrash }));
   console.log('Server tests now use these emulators and start at once. Ctrl-C stops them.');
-  await stopped;
-  await stop();
 });

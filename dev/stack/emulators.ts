@@ -6,6 +6,7 @@ import { execa } from 'execa';
 import { LOOPBACK, PROJECT_ID, portsAt } from '../addresses';
 import { emulatorEnv } from './emulatorEnv';
 import { fromRoot, stackFolder } from './paths';
+import { findOnPath } from './programs';
 import { startService, type Stop } from './service';
 import { SetupError } from './SetupError';
 
@@ -16,6 +17,7 @@ type EmulatorOptions = {
   host?: string;
   /** A built server inside the stack's folder. Without one, only Auth and Firestore start. */
   serverFolder?: string;
+  serverEnv?: Record<string, string>;
   /** Where data is loaded from and saved to. Without one, it ends with the emulators. */
   dataFolder?: string;
   onLine?: (line: string) => void;
@@ -63,9 +65,8 @@ async function offlineCliEnv(offset: number, scratch: string) {
   };
 }
 
-export async function requireEmulatorTools(): Promise<void> {
-  const folders = process.env.PATH?.split(path.delimiter) ?? [];
-  if (!folders.some((folder) => existsSync(path.join(folder, 'firebase')))) {
+async function requireEmulatorTools(): Promise<void> {
+  if (!findOnPath('firebase')) {
     throw new SetupError('The Firebase CLI is missing: run `npm install -g firebase-tools@14`.');
   }
   if ((await execa('java', ['-version'], { reject: false })).failed) {
@@ -73,8 +74,15 @@ export async function requireEmulatorTools(): Promise<void> {
   }
 }
 
+/** Passes on what the server logs and what the emulators complain of, without their chatter. */
+export function printServerLog(line: string) {
+  const isChatter = /"severity":"DEBUG"/.test(line);
+  if (/^> |Failed to|Error/.test(line) && !isChatter) console.error(line);
+}
+
 export async function startEmulators(options: EmulatorOptions): Promise<Stop> {
-  const { offset, serverFolder, dataFolder, onLine, onCrash } = options;
+  const { offset, serverFolder, serverEnv, dataFolder, onLine, onCrash } = options;
+  await requireEmulatorTools();
   const folder = stackFolder(offset);
   await mkdir(folder, { recursive: true });
   await writeFile(path.join(folder, 'firebase.json'), JSON.stringify(firebaseConfig(options)));
@@ -92,7 +100,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Stop> {
     name: 'The Firebase emulators',
     command: ['firebase', 'emulators:start', ...args],
     cwd: folder,
-    env: await offlineCliEnv(offset, scratch),
+    env: { ...(await offlineCliEnv(offset, scratch)), ...serverEnv },
     logFile: path.join(folder, 'emulators.log'),
     readyLine: /All emulators ready/,
     onLine,

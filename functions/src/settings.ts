@@ -57,6 +57,7 @@ export function readSettings(env: Env) {
     codeHashKey: given.CODE_HASH_KEY,
     linkOrigin: given.LINK_ORIGIN,
     mediaOrigin: given.MEDIA_ORIGIN,
+    imagePrefixes: [`${given.MEDIA_ORIGIN}/`],
     webAppOrigin: given.WEB_APP_ORIGIN ?? null,
     ios: apple && { appId: apple.IOS_APP_ID, storeUrl: apple.IOS_STORE_URL },
     android: google && {

@@ -1,5 +1,26 @@
 import type { HttpHandler } from '../core/http';
 
-export const serveMedia: HttpHandler = async (_context, _request, response) => {
-  response.sendStatus(404);
+const IMAGE_PATH = /^\/([0-9a-f]{64})$/;
+
+export const serveMedia: HttpHandler = async ({ db }, request, response) => {
+  if (request.method !== 'GET' && request.method !== 'HEAD') {
+    response.set('Allow', 'GET, HEAD').sendStatus(405);
+    return;
+  }
+
+  const id = IMAGE_PATH.exec(request.path)?.[1];
+  const file = id && (await db.media.doc(id).get()).data();
+  if (!file) {
+    response.sendStatus(404);
+    return;
+  }
+
+  response
+    .set({
+      'Content-Type': 'image/webp',
+      'Cache-Control': 'public, max-age=31536000, immutable',
+      'Access-Control-Allow-Origin': '*',
+      'X-Content-Type-Options': 'nosniff',
+    })
+    .send(file.bytes);
 };

@@ -1,0 +1,23 @@
+import { chromiumOptions } from '@pipfold/dev/stack/programs';
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'tests',
+  globalSetup: './harness/buildApp.ts',
+  forbidOnly: true,
+  reporter: 'list',
+  fullyParallel: true,
+  // Each worker runs a whole stack of its own.
+  workers: 2,
+  timeout: 180_000,
+  // The first call of each function starts a process, which takes seconds on a busy computer.
+  expect: { timeout: 25_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    actionTimeout: 25_000,
+    screenshot: 'only-on-failure',
+  },
+});
