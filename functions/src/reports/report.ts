@@ -1,34 +1,45 @@
 import { channelFigures } from '@pipfold/domain/reports/channelFigures';
 import { cashierFigures } from '@pipfold/domain/reports/figures';
-import { totalsIn } from '@pipfold/domain/reports/months';
-import { rangeBefore } from '@pipfold/domain/reports/range';
+import type { Report } from '@pipfold/domain/reports/model';
+import { totalsIn, type Ledger } from '@pipfold/domain/reports/months';
+import { rangeBefore, type DayRange } from '@pipfold/domain/reports/range';
 import type { Handler } from '../core/handler';
 import { readBirthdays } from './birthdays';
 import { campaignFigures } from './campaignFigures';
 import { readMemberMix } from './memberMix';
-import { atOneMoment, readLedger } from './readLedger';
+import { atOneMoment, readLedger, type SnapshotCall } from './readLedger';
 import { spanOf } from './span';
 import { readTeam } from './teamReport';
 
+/** Takes the ledger while it is still being read, so that the other reads go on beside it. */
+export async function reportFrom(
+  call: SnapshotCall,
+  range: DayRange,
+  reading: Promise<Ledger>,
+): Promise<Report> {
+  const summing = reading.then((ledger) => totalsIn(ledger, range));
+  const [ledger, totals, campaigns, mix, birthdays, team] = await Promise.all([
+    reading,
+    summing,
+    summing.then((sum) => campaignFigures(call, sum)),
+    readMemberMix(call),
+    readBirthdays(call, range),
+    readTeam(call),
+  ]);
+
+  return {
+    ...channelFigures(ledger, range, mix.total),
+    ...campaigns,
+    cashiers: cashierFigures(totals, team),
+    mix,
+    birthdays,
+    madeAt: call.now,
+  };
+}
+
 export const report: Handler<'report'> = async (call, input) => {
   const { range } = spanOf(call, input.range);
-
-  return atOneMoment(call, async (moment) => {
-    const [ledger, mix, birthdays, team] = await Promise.all([
-      readLedger(moment, 'open', rangeBefore(range).from),
-      readMemberMix(moment),
-      readBirthdays(moment, range),
-      readTeam(call),
-    ]);
-    const totals = totalsIn(ledger, range);
-
-    return {
-      ...channelFigures(ledger, range, mix.total),
-      ...(await campaignFigures(call, totals)),
-      cashiers: cashierFigures(totals, team),
-      mix,
-      birthdays,
-      madeAt: call.now,
-    };
-  });
+  return atOneMoment(call, (moment) =>
+    reportFrom(moment, range, readLedger(moment, 'open', rangeBefore(range).from)),
+  );
 };

@@ -18,6 +18,7 @@ import { useIsWide } from '@/components/ui/useIsWide';
 import { errorText } from '@/lib/api/errorText';
 import { useOffice } from '@/lib/session/useOffice';
 import { logHref } from '../activity/logFilter';
+import { describeReport } from './describe/describeReport';
 import { ExportSheet } from './export/ExportSheet';
 import { useReport } from './queries';
 import { fromRangeParam, toRangeParam } from './rangeParam';
