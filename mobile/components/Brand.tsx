@@ -4,6 +4,10 @@ import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/lib/theme/useColors';
 import { Text } from './ui/Text';
 
+/** The seed of the mark. It lies within 12 to 38 across and 20 to 46 down. */
+export const SEED =
+  'M36 21c1 9-1 16-5.5 20.5-4 4-10 4.5-13.5 1.5L27 30 14.5 40c-3-3.5-2.5-9.5 1.5-13.5C20.5 22 27 20 36 21Z';
+
 type Props = { size?: number };
 
 /** Pipfold's mark: a seed tucked in a folded card. assets/mark.svg is the same drawing. */
@@ -17,10 +21,7 @@ export function Mark({ size = 32 }: Props) {
           fill={colors.accent}
         />
         <Path d="M43 9l19 19H49a6 6 0 0 1-6-6Z" fill={colors.accent} opacity={0.4} />
-        <Path
-          d="M36 21c1 9-1 16-5.5 20.5-4 4-10 4.5-13.5 1.5L27 30 14.5 40c-3-3.5-2.5-9.5 1.5-13.5C20.5 22 27 20 36 21Z"
-          fill={colors['on-accent']}
-        />
+        <Path d={SEED} fill={colors['on-accent']} />
       </Svg>
     </View>
   );

@@ -22,10 +22,11 @@ type Props = {
 /** A channel's card, as the Wallet shows it and as editors preview it. */
 export function CardFace({ channel, caption, member, stamps, children }: Props) {
   const { t } = useTranslation();
-  const ink = { color: useCardColors(channel.theme).ink };
+  const colors = useCardColors(channel.theme);
+  const ink = { color: colors.ink };
 
   return (
-    <FoldedCard theme={channel.theme}>
+    <FoldedCard theme={channel.theme} watermark={!stamps}>
       <View className="flex-row items-center gap-3 pr-[24px]">
         <ChannelLogo channel={channel} onCard />
         <View className="flex-1">
@@ -56,7 +57,7 @@ export function CardFace({ channel, caption, member, stamps, children }: Props) 
           <Text variant="label" className="tracking-[0.5px]" style={ink}>
             {t('common.memberNo', { number: member.memberNo })}
           </Text>
-          <TierBadge tier={member.tier} />
+          <TierBadge tier={member.tier} plain={{ fill: colors.strip, ink: colors.ink }} />
         </View>
       )}
     </FoldedCard>

@@ -20,10 +20,11 @@ export function StampGrid({ total, earned, icon, theme }: Props) {
   const card = useCardColors(theme);
   const rows = stampRows(total);
   const columns = Math.ceil(total / rows.length);
+  const isDense = columns > 7;
   const cell = {
     width: `${100 / columns}%`,
     maxWidth: LARGEST_CELL,
-    padding: columns > 7 ? 2 : 5,
+    padding: isDense ? 2 : 5,
   } as const;
 
   return (
@@ -38,7 +39,8 @@ export function StampGrid({ total, earned, icon, theme }: Props) {
         <View key={row[0]} className="flex-row justify-center">
           {row.map((index) => {
             const isEarned = index < earned;
-            const Glyph = index === total - 1 ? Gift : stampIcons[icon];
+            const isLast = index === total - 1;
+            const Glyph = isLast ? Gift : stampIcons[icon];
             return (
               <Pop key={index} value={Number(isEarned)} style={cell}>
                 <View
@@ -53,11 +55,13 @@ export function StampGrid({ total, earned, icon, theme }: Props) {
                       : { borderColor: card.empty, borderStyle: 'dashed' }
                   }
                 >
-                  <Glyph
-                    size="54%"
-                    color={isEarned ? card.strip : card.empty}
-                    strokeWidth={isEarned ? 2 : 1.5}
-                  />
+                  {(isEarned || isLast || !isDense) && (
+                    <Glyph
+                      size="54%"
+                      color={isEarned ? card.strip : card.empty}
+                      strokeWidth={isEarned ? 2 : 1.5}
+                    />
+                  )}
                 </View>
               </Pop>
             );

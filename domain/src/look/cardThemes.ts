@@ -29,16 +29,7 @@ const light: Record<CardTheme, CardColors> = {
   ink: card('#26222B', '#F7F3F6', '#38333F', '#EFD08C', '#908898'),
 };
 
-// Pale faces would glare at night, and the ink face would sink into the page.
-const dark: Record<CardTheme, CardColors> = {
-  ...light,
-  berry: card('#861A4A', '#FFF1F6', '#6A133A', '#FFC9DE', '#CC6C96'),
-  amber: card('#6E4708', '#FFF3D6', '#553605', '#FFD772', '#B88E42'),
-  mint: card('#0F5F55', '#E6FCF3', '#0A4841', '#A9E9CC', '#56A593'),
-  sky: card('#174E80', '#EAF5FF', '#103B63', '#B0DAFB', '#6197C7'),
-  violet: card('#4B3396', '#F5F0FF', '#3A2678', '#DACCFF', '#957FDA'),
-  coral: card('#8C3519', '#FFF0EA', '#6F2811', '#FFC4AF', '#CC7D61'),
-  ink: card('#36313D', '#F7F3F6', '#27232C', '#EFD08C', '#857D8D'),
-};
+// A card keeps its colours in the dark, as a real one would. Only ink would sink into the page.
+const dark = { ...light, ink: card('#3A3442', '#F7F3F6', '#2A2630', '#EFD08C', '#898191') };
 
 export const cardThemes = { light, dark };

@@ -1,4 +1,5 @@
 import type { WalletCard } from '@pipfold/domain/wallet/cards';
+import { clsx } from 'clsx';
 import { t } from 'i18next';
 import { View } from 'react-native';
 import { ChannelLogo } from '@/components/ChannelLogo';
@@ -33,7 +34,7 @@ export function StackedCard({ card, behind, isLast }: Props) {
 
   return (
     <View
-      className="overflow-hidden"
+      className={clsx('overflow-hidden', isLast && 'rounded-b-sheet')}
       style={behind && { backgroundColor: backdrop, paddingTop: 14 }}
     >
       <View className={isLast ? undefined : '-mb-[16px]'}>
@@ -43,7 +44,7 @@ export function StackedCard({ card, behind, isLast }: Props) {
             style={shadows.stacked}
           />
         )}
-        <FoldedCard theme={card.channel.theme} tucked={!isLast}>
+        <FoldedCard theme={card.channel.theme} shape={isLast ? 'band' : 'tuckedBand'}>
           <View className="flex-row items-center gap-3 pr-[24px]">
             <ChannelLogo channel={card.channel} onCard />
             <View className="flex-1">

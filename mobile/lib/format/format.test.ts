@@ -37,6 +37,7 @@ describe('dates', () => {
 describe('numbers', () => {
   it('gives each currency its own number of decimals', () => {
     expect(formatMoney(1999, 'USD')).toBe('$19.99');
+    expect([500, 550].map((cents) => formatMoney(cents, 'USD'))).toEqual(['$5', '$5.50']);
     expect(formatMoney(275, 'JPY')).toBe('¥275');
     expect(formatMoney(1250, 'KWD')).toMatch(/1\.250$/);
   });

@@ -1,3 +1,4 @@
+import { decimalsOf } from '@pipfold/domain/money';
 import { t } from 'i18next';
 import { deviceLocale } from './locale';
 
@@ -13,9 +14,15 @@ export const formatSigned = (value: number) => `${value > 0 ? '+' : ''}${formatN
 export const formatPercent = (ratio: number | null) =>
   ratio === null ? '–' : percent.format(ratio);
 
+/** A whole amount drops its decimals, as a shop's sign would: "$5", but "$5.50". */
 export function formatMoney(minorUnits: number, currency: string) {
-  const money = new Intl.NumberFormat(deviceLocale, { style: 'currency', currency });
-  return money.format(minorUnits / 10 ** (money.resolvedOptions().maximumFractionDigits ?? 0));
+  const amount = minorUnits / 10 ** decimalsOf(currency);
+  const minimumFractionDigits = Number.isInteger(amount) ? 0 : undefined;
+  return amount.toLocaleString(deviceLocale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits,
+  });
 }
 
 export function formatDistance(kilometres: number) {

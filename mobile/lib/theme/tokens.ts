@@ -9,9 +9,8 @@ export const chartColors = {
 /** Colours that stay the same in the dark theme. */
 export const fixedColors = { black: '#000000', white: '#FFFFFF', scrim: '#0D080C80' };
 
-/** Tiers are metals, so they look the same on every card and in both themes. */
+/** The higher tiers are metals, so they look the same on every card and in both themes. */
 export const tierColors = {
-  basic: { fill: '#F2EFF2', ink: '#4A434A' },
   silver: { fill: '#D9E0E8', ink: '#2C3947' },
   gold: { fill: '#F9DD8B', ink: '#553A00' },
 };
