@@ -1,6 +1,7 @@
 import type { Audience, AudienceSize } from '@pipfold/domain/audiences/model';
 import { t } from 'i18next';
 import { View } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { formatPercent } from '@/lib/format/numbers';
@@ -21,11 +22,16 @@ function whoIsIn({ count, total, names }: AudienceSize) {
 
 /** An audience's live count, its share of all members and a few of its names. */
 export function AudienceCount({ audience }: Props) {
-  const { data: size, isFetching } = useAudienceSize(audience);
+  const { data: size, error, isPaused, refetch } = useAudienceSize(audience);
+  if (!size && (error || isPaused)) {
+    const retry = { label: t('common.retry'), onPress: () => void refetch() };
+    return <Notice tone="warning" message={t('audiences.size.failed')} action={retry} />;
+  }
+
   const share = size?.total ? size.count / size.total : null;
   const headline = size
     ? t('audiences.size.share', { matching: size.count, count: size.total })
-    : t(isFetching ? 'audiences.size.counting' : 'audiences.size.failed');
+    : t('audiences.size.counting');
 
   return (
     <View className="gap-2">

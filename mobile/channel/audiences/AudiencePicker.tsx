@@ -73,7 +73,7 @@ export function AudiencePicker({ value, onChange, label, hint, error }: Props) {
           <AudienceShortcuts wrap value={chosen} onChange={setEdited} />
         </View>
         <AudienceFilters value={chosen} onChange={setEdited} />
-        {chosen !== 'all' && <SaveAudience filter={chosen} />}
+        <SaveAudience audience={chosen} />
       </Sheet>
     </Field>
   );

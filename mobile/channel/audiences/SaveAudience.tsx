@@ -1,4 +1,4 @@
-import { AUDIENCE_LIMITS, type MemberFilter } from '@pipfold/domain/audiences/model';
+import { AUDIENCE_LIMITS, type Audience, type MemberFilter } from '@pipfold/domain/audiences/model';
 import { audienceNameForm } from '@pipfold/domain/audiences/operations';
 import { foldText } from '@pipfold/domain/text';
 import { isEqual } from 'es-toolkit';
@@ -17,9 +17,9 @@ import { useZodForm } from '@/lib/forms/useZodForm';
 import { useOffice } from '@/lib/session/useOffice';
 import { useSavedAudiences } from './queries';
 
-type Props = { filter: MemberFilter };
+type Props = { audience: Audience };
 
-function NameForm({ filter, onDone }: Props & { onDone: () => void }) {
+function NameForm({ filter, onDone }: { filter: MemberFilter; onDone: () => void }) {
   const { t } = useTranslation();
   const channelId = useOffice().channel.id;
   const form = useZodForm(audienceNameForm, { name: '' });
@@ -56,13 +56,15 @@ function NameForm({ filter, onDone }: Props & { onDone: () => void }) {
 }
 
 /** Saves a filter under a name, or deletes the saved audience that it already is. */
-export function SaveAudience({ filter }: Props) {
+export function SaveAudience({ audience }: Props) {
   const { t } = useTranslation();
   const [isNaming, setNaming] = useState(false);
-  const saved = useSavedAudiences().find((audience) => isEqual(audience.filter, filter));
+  const saved = useSavedAudiences().find(({ filter }) => isEqual(filter, audience));
   const remove = useOperation('audiences.delete', { refreshes: false });
 
-  if (isNaming) return <NameForm filter={filter} onDone={() => setNaming(false)} />;
+  if (isNaming && audience !== 'all') {
+    return <NameForm filter={audience} onDone={() => setNaming(false)} />;
+  }
 
   const action = saved
     ? {
@@ -78,6 +80,7 @@ export function SaveAudience({ filter }: Props) {
         {...action}
         variant="ghost"
         size="sm"
+        disabled={audience === 'all'}
         loading={remove.isPending}
         className="-my-2 -ms-3.5 max-w-full self-start"
       />

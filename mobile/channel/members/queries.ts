@@ -1,6 +1,7 @@
 import type { Audience } from '@pipfold/domain/audiences/model';
 import { seatId } from '@pipfold/domain/ids';
 import { MEMBER_LIMITS, type MemberCursor, type MemberPage } from '@pipfold/domain/members/model';
+import { SECOND } from '@pipfold/domain/time';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
@@ -38,6 +39,8 @@ export function useMemberList(audience: Audience, search: string) {
     initialPageParam: null as MemberCursor | null,
     getNextPageParam: (page) => page.next,
     select: combine,
+    // An owner who is waiting for a first member should see them at once, and looking is cheap.
+    staleTime: ({ state }) => (state.data?.pages[0]?.count === 0 ? 0 : 30 * SECOND),
     subscribed: useIsFocused(),
   });
 }

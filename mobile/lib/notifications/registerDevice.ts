@@ -1,13 +1,13 @@
 import type { User } from '@pipfold/domain/account/model';
-import { getCalendars } from 'expo-localization';
 import { callOperation } from '../api/callOperation';
+import { deviceTimeZone } from '../format/locale';
 import { services } from '../services';
 
 /** Tells the server where to push and in which zone the user's day runs, if either is news. */
 export async function registerDevice(user: Pick<User, 'pushToken' | 'timeZone'>) {
   const { push } = services();
   const pushToken = push.available ? await push.register() : null;
-  const timeZone = getCalendars()[0].timeZone ?? user.timeZone;
+  const timeZone = deviceTimeZone();
 
   const hasNewToken = pushToken !== null && pushToken !== user.pushToken;
   if (hasNewToken || timeZone !== user.timeZone) {

@@ -3,12 +3,12 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOffice } from '@/lib/session/useOffice';
 import { AudienceFilters } from '../../audiences/AudienceFilters';
 import { SaveAudience } from '../../audiences/SaveAudience';
 import { useAudienceSize } from '../../audiences/useAudienceSize';
+import { ToolButton } from './ToolButton';
 
 type Props = { value: Audience; onChange: (audience: Audience) => void };
 
@@ -27,7 +27,7 @@ export function FilterButton({ value, onChange }: Props) {
 
   return (
     <>
-      <IconButton
+      <ToolButton
         icon={SlidersHorizontal}
         label={t('members.filter')}
         selected={value !== 'all'}
@@ -49,7 +49,7 @@ export function FilterButton({ value, onChange }: Props) {
         }
       >
         <AudienceFilters value={chosen} onChange={setEdited} />
-        {isOwner && chosen !== 'all' && <SaveAudience filter={chosen} />}
+        {isOwner && <SaveAudience audience={chosen} />}
       </Sheet>
     </>
   );

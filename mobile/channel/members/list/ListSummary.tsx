@@ -16,6 +16,7 @@ import { newCampaignHref } from '../../campaigns/hrefs';
 import { ExportMembersButton } from '../../reports/ExportMembersButton';
 import type { MemberListQuery } from '../queries';
 import { MemberTableHead } from './MemberTable';
+import { ToolButton } from './ToolButton';
 import type { Selection } from './useSelection';
 
 type Props = { audience: Audience; list: MemberListQuery; selection: Selection };
@@ -34,12 +35,16 @@ export function ListSummary({ audience, list, selection }: Props) {
   // Neither a pip nor an export can be narrowed by name, so a search offers neither.
   const isWholeAudience = Boolean(list.data?.count);
 
+  const sentence = audience !== 'all' && (
+    <Text variant="small" tone="muted" className={isWide ? undefined : '-mt-2'}>
+      {describeAudience(audience)}
+    </Text>
+  );
   const sendPip = isOwner && isWholeAudience && audience !== 'all' && !selection.isActive && (
     <Button
       label={t('members.sendPip')}
       icon={Send}
       variant="tinted"
-      size="sm"
       onPress={() => router.push(newCampaignHref('pip', audience))}
     />
   );
@@ -57,17 +62,13 @@ export function ListSummary({ audience, list, selection }: Props) {
       <View className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-3">
         <View aria-live="polite" className="min-w-28 flex-1">
           <Text variant="heading">{countText(list)}</Text>
-          {audience !== 'all' && (
-            <Text variant="small" tone="muted">
-              {describeAudience(audience)}
-            </Text>
-          )}
+          {isWide && sentence}
         </View>
         {isWide && sendPip}
         {isOwner && (
-          <View className="flex-row gap-2">
+          <View className="flex-row items-center gap-2">
             {isWholeAudience && <ExportMembersButton audience={audience} />}
-            <IconButton
+            <ToolButton
               icon={Tags}
               label={t('members.tags.manage')}
               onPress={() => router.push('/office/tags')}
@@ -83,6 +84,7 @@ export function ListSummary({ audience, list, selection }: Props) {
           </View>
         )}
       </View>
+      {!isWide && sentence}
       {!isWide && sendPip}
       {members.length > 0 && isWide && <MemberTableHead checkbox={selectAll} />}
       {members.length > 0 && !isWide && selection.isActive && (

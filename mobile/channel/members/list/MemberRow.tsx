@@ -23,17 +23,19 @@ function MemberLines({ member, now, selection }: Props) {
     <>
       {!selection.isActive && <Avatar name={member.displayName} />}
       <View className="flex-1 gap-1.5">
-        <View>
-          <Text weight="medium" numberOfLines={1}>
-            {member.displayName}
-          </Text>
+        <View className="gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <Text weight="medium" numberOfLines={1} className="flex-1">
+              {member.displayName}
+            </Text>
+            {member.tier !== 'basic' && <TierBadge tier={member.tier} />}
+          </View>
           <Text variant="small" tone="muted">
             {t('common.memberNo', { number: member.memberNo })} · {lastVisitText(member, now)}
           </Text>
         </View>
         {member.tags.length > 0 && <TagBadges tags={member.tags} />}
       </View>
-      {member.tier !== 'basic' && <TierBadge tier={member.tier} />}
     </>
   );
 }
@@ -49,9 +51,7 @@ export function MemberRow(props: Props) {
   const open = () => router.push(`/office/member/${member.userId}`);
 
   return (
-    <View
-      className={clsx('flex-row items-center', isSelected ? 'bg-accent-tint' : 'web:hover:bg-page')}
-    >
+    <View className={clsx('flex-row items-center web:hover:bg-page', isSelected && 'bg-page')}>
       {isOwner && (isWide || selection.isActive) && (
         <View className="z-10 -me-3 ms-1">
           <Checkbox

@@ -8,12 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useIsWide } from '@/components/ui/useIsWide';
 import { errorText } from '@/lib/api/errorText';
 import { useNow } from '@/lib/data/useNow';
 import { useOffice } from '@/lib/session/useOffice';
@@ -26,21 +24,12 @@ import { ListSummary } from './ListSummary';
 import { MemberRow } from './MemberRow';
 import { NoMembers } from './NoMembers';
 import { SelectionBar } from './SelectionBar';
+import { ToolButton } from './ToolButton';
 import { useSelection } from './useSelection';
 
 // The filter lives in the address, so that other screens can link to it and a reload keeps it.
 const setAudience = (audience: Audience) =>
   router.setParams({ audience: audience === 'all' ? undefined : JSON.stringify(audience) });
-
-function InviteButton() {
-  const { t } = useTranslation();
-  const invite = {
-    icon: UserPlus,
-    label: t('members.invite.title'),
-    onPress: () => router.push('/office/invite'),
-  };
-  return useIsWide() ? <Button {...invite} /> : <IconButton {...invite} variant="primary" />;
-}
 
 function KeepSearching({ list }: { list: MemberListQuery }) {
   const { t } = useTranslation();
@@ -113,7 +102,16 @@ export function MembersScreen() {
       title={t('common.nav.members')}
       width="wide"
       scroll={false}
-      actions={isOwner && <InviteButton />}
+      actions={
+        isOwner && (
+          <ToolButton
+            primary
+            icon={UserPlus}
+            label={t('members.invite.title')}
+            onPress={() => router.push('/office/invite')}
+          />
+        )
+      }
       footer={selection.isActive && <SelectionBar selection={selection} />}
     >
       <PagedList
