@@ -5,7 +5,7 @@ import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { pick } from 'es-toolkit';
-import manifest from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { DATA_FOLDER } from '../src/places/dataFiles';
 
 const here = (file: string) => path.join(import.meta.dirname, file);

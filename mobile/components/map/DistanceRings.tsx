@@ -1,24 +1,29 @@
 import { kmPerPixel, type Circle as Area, type Point } from '@pipfold/domain/places/geo';
 import { Fragment } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import { formatDistance } from '@/lib/format/numbers';
 import { useColors } from '@/lib/theme/useColors';
 import { toScreen, type Camera } from './camera';
+import { MapLayer } from './MapLayer';
 import { MapText } from './MapText';
 import { ROUND_DISTANCES_KM } from './roundDistances';
 
 // In pixels. Smaller rings would crowd the middle, and larger ones are slow to dash.
-const INNER_RING = { smallest: 60, largest: 2000 };
+const INNER_RING = { smallest: 48, largest: 2000 };
+const LABEL_CLEARANCE = 36;
 
 /** The edge of the searched circle, and the round distances inside it that suit the zoom. */
-export function ringsOf(camera: Camera, { center, radiusKm }: Area) {
+export function ringsOf(camera: Camera, { center, radiusKm }: Area, markers: Point[]) {
   const [cx, cy] = toScreen(camera, center);
   return [...ROUND_DISTANCES_KM.filter((km) => km <= radiusKm * 0.75), radiusKm].flatMap((km) => {
     const r = km / kmPerPixel(center.lat, camera.zoom);
     const isEdge = km === radiusKm;
     if (!isEdge && (r < INNER_RING.smallest || r > INNER_RING.largest)) return [];
-    return { km, isEdge, circle: { cx, cy, r }, labelAt: [cx, cy - r] as Point };
+    const isTopCovered = markers.some(
+      ([x, y]) => Math.hypot(x - cx, y - (cy - r)) < LABEL_CLEARANCE,
+    );
+    const labelAt: Point = [cx, isTopCovered ? cy + r : cy - r];
+    return { km, isEdge, circle: { cx, cy, r }, labelAt };
   });
 }
 
@@ -28,25 +33,23 @@ type Props = { camera: Camera; rings: ReturnType<typeof ringsOf> };
 export function DistanceRings({ camera, rings }: Props) {
   const { accent } = useColors();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width={camera.width} height={camera.height}>
-        {rings.map(({ km, isEdge, circle, labelAt }) => (
-          <Fragment key={km}>
-            <Circle
-              {...circle}
-              fill="none"
-              stroke={accent}
-              strokeOpacity={isEdge ? 0.7 : 0.45}
-              strokeWidth={1.5}
-              strokeLinecap="round"
-              strokeDasharray={isEdge ? undefined : '0.5 6'}
-            />
-            <MapText at={labelAt} size={11} color={accent} strong>
-              {formatDistance(km)}
-            </MapText>
-          </Fragment>
-        ))}
-      </Svg>
-    </View>
+    <MapLayer camera={camera}>
+      {rings.map(({ km, isEdge, circle, labelAt }) => (
+        <Fragment key={km}>
+          <Circle
+            {...circle}
+            fill="none"
+            stroke={accent}
+            strokeOpacity={isEdge ? 0.7 : 0.45}
+            strokeWidth={1.5}
+            strokeLinecap="round"
+            strokeDasharray={isEdge ? undefined : '0.5 6'}
+          />
+          <MapText at={labelAt} size={11} color={accent} strong>
+            {formatDistance(km)}
+          </MapText>
+        </Fragment>
+      ))}
+    </MapLayer>
   );
 }

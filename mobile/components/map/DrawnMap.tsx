@@ -17,11 +17,12 @@ export function DrawnMap({ label, camera, onMove, markers, reach, ground: Ground
   const { isHeld, handlers } = useDragAndPinch(jump, onMove);
   const ref = useWheelAndKeys(onMove && ((change) => onMove(jump(change))));
 
-  const rings = reach ? ringsOf(shown, reach) : [];
   const placed = markers
     .map((marker) => ({ marker, at: toScreen(shown, marker.position) }))
     .filter(({ at }) => isInView(shown, at, isHeld ? Infinity : MARKER_SIZE / 4));
-  const taken = [...placed.map(({ at }) => at), ...rings.map(({ labelAt }) => labelAt)];
+  const spots = placed.map(({ at }) => at);
+  const rings = reach ? ringsOf(shown, reach, spots) : [];
+  const taken = [...spots, ...rings.map(({ labelAt }) => labelAt)];
 
   return (
     <View

@@ -32,13 +32,20 @@ export const areaOf = (camera: Camera): Circle => ({
 });
 
 /** Where a pixel of the world falls on the screen, by the shorter way round. */
-export function worldToScreen({ center, zoom, width, height }: Camera, [x, y]: Point): Point {
+function worldToScreen({ center, zoom, width, height }: Camera, [x, y]: Point): Point {
   const [centerX, centerY] = project(center, zoom);
   return [width / 2 + wrap(x - centerX, worldWidth(zoom)), height / 2 + y - centerY];
 }
 
 export const toScreen = (camera: Camera, position: Position) =>
   worldToScreen(camera, project(position, camera.zoom));
+
+/** Gives a function from the pixels of a sheet to those of the screen. */
+export function sheetToScreen(camera: Camera, frame: SheetFrame) {
+  const scale = 2 ** (camera.zoom - frame.zoom);
+  const [left, top] = worldToScreen(camera, [frame.left * TILE * scale, frame.top * TILE * scale]);
+  return ([x, y]: Point): Point => [left + x * scale, top + y * scale];
+}
 
 export const isInView = ({ width, height }: Camera, [x, y]: Point, margin = 0) =>
   x > -margin && x < width + margin && y > -margin && y < height + margin;

@@ -7,8 +7,10 @@ const FONT_SIZE = { city: 14, town: 11 };
 const LETTER_WIDTH = 0.55;
 const LONGEST_NAME = 26;
 
-// How far a name keeps from the middle of a marker, and from the edge of another name.
-const CLEARANCE = { marker: [22, 22], name: [22, 44] } as const;
+// How far a name keeps from the middle of a marker, from another name and from the map's edge.
+const CLEARANCE = { marker: [22, 22], name: [18, 36], edge: 8 } as const;
+// A name whose own spot is taken may stand this far below or above it.
+const NUDGES = [0, 30, -30];
 
 type Box = { at: Point; reach: readonly [x: number, y: number] };
 
@@ -19,13 +21,19 @@ const overlap = (a: Box, b: Box) =>
 /** The names that fit. `towns` are placed on the screen, and an earlier one wins the room. */
 export function placeLabels(towns: Town[], camera: Camera, taken: Point[]) {
   const boxes = taken.map((at): Box => ({ at, reach: CLEARANCE.marker }));
+  const isFree = ({ at, reach }: Box) =>
+    [-reach[0], reach[0]].every((end) => isInView(camera, [at[0] + end, at[1]], -CLEARANCE.edge)) &&
+    boxes.every((box) => !overlap(box, { at, reach }));
 
-  return towns.flatMap(({ name, at, population }) => {
-    if (name.length > LONGEST_NAME || !isInView(camera, at, CLEARANCE.name[1] * 2)) return [];
+  return towns.flatMap(({ name, at: [x, y], population }) => {
+    if (name.length > LONGEST_NAME || !isInView(camera, [x, y])) return [];
     const isCity = population >= CITY_FROM;
     const fontSize = isCity ? FONT_SIZE.city : FONT_SIZE.town;
     const halfWidth = (name.length * fontSize * LETTER_WIDTH) / 2;
-    if (boxes.some((box) => overlap(box, { at, reach: [halfWidth, fontSize / 2] }))) return [];
+    const at = NUDGES.map((down): Point => [x, y + down]).find((spot) =>
+      isFree({ at: spot, reach: [halfWidth, fontSize / 2] }),
+    );
+    if (!at) return [];
 
     boxes.push({ at, reach: [halfWidth + CLEARANCE.name[0], CLEARANCE.name[1]] });
     return { name, at, isCity, fontSize };

@@ -5,9 +5,9 @@ import { roundedPath } from './roundedPath';
 
 const PEOPLE_PER_KM2 = 2200;
 const SMALLEST_TOWN_KM = 0.6;
-const SHORE_CURVE_KM = 0.6;
-const TOWN_CURVE = { km: 0.25, shareOfRadius: 0.5 };
-const TOWN_CORNERS = 7;
+const CURVE_KM = { shore: 0.6, district: 0.35 };
+// A place within the `core` share of a larger one's radius counts as its neighbourhood.
+const PEBBLE = { corners: 7, stretch: 0.14, core: 0.75 };
 
 /** The part of a convex outline that is nearer to `site` than to `other`. */
 function nearerTo([siteX, siteY]: Point, [otherX, otherY]: Point, outline: Point[]) {
@@ -25,37 +25,43 @@ function nearerTo([siteX, siteY]: Point, [otherX, otherY]: Point, outline: Point
 }
 
 /** A pebble round a town. The population turns it, so that no two look alike. */
-const pebbleOf = ({ at: [x, y], population }: Town, radius: number) =>
-  range(TOWN_CORNERS).map((corner): Point => {
-    const angle = (corner / TOWN_CORNERS) * 2 * Math.PI;
-    const reach = radius * (1 + 0.14 * Math.cos(2 * angle));
+const pebbleOf = ({ at: [x, y], population, radius }: Town & { radius: number }) =>
+  range(PEBBLE.corners).map((corner): Point => {
+    const angle = (corner / PEBBLE.corners) * 2 * Math.PI;
+    const reach = radius * (1 + PEBBLE.stretch * Math.cos(2 * angle));
     return [x + reach * Math.cos(angle + population), y + reach * Math.sin(angle + population)];
   });
 
+const radiusKmOf = ({ population }: Town) =>
+  Math.max(Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI), SMALLEST_TOWN_KM);
+
 /**
- * A sheet as SVG paths. The data gives a town only a point and a population, so each is drawn as a
- * pebble of that size, cut back where it meets a neighbour.
+ * A sheet as SVG paths. The data gives a place only a point and a population, so towns are a sketch:
+ * a pebble of about the right size, shared out among the neighbourhoods that lie in it.
  */
 export function sheetPaths({ frame, water, towns }: MapSheet, colours: number) {
   const { lat } = unproject([0, (frame.top + frame.rows / 2) * TILE], frame.zoom);
   const pixels = (km: number) => km / kmPerPixel(lat, frame.zoom);
+  const sized = towns.map((town) => ({ ...town, radius: pixels(radiusKmOf(town)) }));
 
-  const shapes = towns.map((town) => {
-    const km = Math.max(Math.sqrt(town.population / PEOPLE_PER_KM2 / Math.PI), SMALLEST_TOWN_KM);
-    const pebble = pebbleOf(town, pixels(km));
+  const shapes = sized.map((town) => {
+    const [x, y] = town.at;
+    const city =
+      sized.find(({ at, radius }) => Math.hypot(at[0] - x, at[1] - y) < radius * PEBBLE.core) ??
+      town;
+    const pebble = pebbleOf(city);
     const district = towns.reduce((kept, other) => nearerTo(town.at, other.at, kept), pebble);
-    const outerCurve = pixels(km * TOWN_CURVE.shareOfRadius);
+    const curveAt = (corner: Point) =>
+      pebble.includes(corner) ? city.radius : pixels(CURVE_KM.district);
     return {
       colour: (town.population + town.name.length) % colours,
-      whole: roundedPath(pebble, () => outerCurve),
-      district: roundedPath(district, (corner) =>
-        pebble.includes(corner) ? outerCurve : pixels(TOWN_CURVE.km),
-      ),
+      whole: city === town ? roundedPath(pebble, curveAt) : '',
+      district: roundedPath(district, curveAt),
     };
   });
 
   // Shores come cut along the edges of tiles. Those corners stay sharp, so that the pieces meet.
-  const shoreCurve = ([x, y]: Point) => (x % TILE && y % TILE ? pixels(SHORE_CURVE_KM) : 0);
+  const shoreCurve = ([x, y]: Point) => (x % TILE && y % TILE ? pixels(CURVE_KM.shore) : 0);
 
   return {
     water: water.map((shore) => roundedPath(shore, shoreCurve)).join(''),

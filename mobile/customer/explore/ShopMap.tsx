@@ -18,7 +18,7 @@ import { SameSpotSheet } from './SameSpotSheet';
 import { ShopMarker } from './ShopMarker';
 import type { Looking } from './useOrigin';
 
-const FIRST_VIEW = { shops: 12, smallestKm: 2, margin: 1.12 };
+const FIRST_VIEW = { shops: 12, smallestKm: 3, margin: 1.12 };
 // Shops this close, as in a mall, would not come apart at any useful zoom.
 const SAME_SPOT_KM = 0.03;
 // The share of the view by which the map must move before a new search is offered.

@@ -1,22 +1,24 @@
-/** Our own map. Built-up areas are drawn in the `towns` colours, taken in turn. */
+/** The colours of our own map. */
 export const mapColors = {
   light: {
-    country: '#E4EEDF',
+    country: '#DFECD9',
     gaps: '#FFFFFF',
-    towns: ['#F3EDEA', '#F4EBEF', '#EFEDF2', '#F4F0E6'],
+    builtUp: '#F8F5F1',
+    districts: ['#F3EAE4', '#F5E7ED', '#ECE9F2', '#F4EFDF'],
     water: '#BFDDF0',
     dots: '#1B141A14',
     label: '#5F565F',
     halo: '#FAF7F7',
   },
   dark: {
-    country: '#18201C',
-    gaps: '#3A343E',
-    towns: ['#27222A', '#2A2229', '#24222C', '#282426'],
-    water: '#14283D',
+    country: '#19251F',
+    gaps: '#1A171C',
+    builtUp: '#221E25',
+    districts: ['#2F2A31', '#342932', '#2B2937', '#322D2C'],
+    water: '#17344F',
     dots: '#F5F1F412',
     label: '#B8AFB8',
-    halo: '#211D24',
+    halo: '#26212A',
   },
 } as const;
 
