@@ -86,6 +86,7 @@ export type RefusalCode =
   // Reports
   | 'rangeReversed'
   | 'rangeTooLong'
+  | 'rangeTooEarly'
   | 'exportTooLarge'
   | 'rangeInFuture';
 

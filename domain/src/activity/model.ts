@@ -110,5 +110,6 @@ export interface MonthTotals {
   book: Book;
   /** `YYYY-MM`. */
   month: string;
-  days: Record<Day, Totals>;
+  /** Totals by day, as JSON: Firestore is several times slower to read them as nested maps. */
+  days: string;
 }

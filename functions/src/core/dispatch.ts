@@ -3,6 +3,7 @@ import { heldId, seatId } from '@pipfold/domain/ids';
 import type { Access } from '@pipfold/domain/operation';
 import { operations, type OperationName } from '@pipfold/domain/operations';
 import { Refusal, refuse } from '@pipfold/domain/refusals';
+import { cloneDeepWith } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Context } from './context';
 import type { Handlers } from './handler';
@@ -13,10 +14,14 @@ export interface Caller {
   requestId?: string;
 }
 
+// A length limit can cut an emoji in half, and Firestore cannot store the half that is left.
+const wellFormed = <Value>(value: Value) =>
+  cloneDeepWith(value, (part) => (typeof part === 'string' ? part.toWellFormed() : undefined));
+
 /** The tidied value, or a refusal that names the first field at fault. */
 export function parseOrRefuse<Value>(schema: z.ZodType<Value>, data: unknown): Value {
   const parsed = schema.safeParse(data);
-  if (parsed.success) return parsed.data;
+  if (parsed.success) return wellFormed(parsed.data);
 
   const [issue] = parsed.error.issues;
   const field = issue?.path.join('.') || 'request';

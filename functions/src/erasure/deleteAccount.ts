@@ -1,6 +1,7 @@
 import { refuse } from '@pipfold/domain/refusals';
 import { getAuth } from 'firebase-admin/auth';
 import { record } from '../activity/recorder';
+import { forgetRecipient } from '../campaigns/forgetRecipient';
 import type { Handler } from '../core/handler';
 import { eachPage, startJob, type Job, type JobStep } from '../core/jobs';
 import { transact } from '../core/transact';
@@ -60,6 +61,7 @@ export const eraseAccountJob: Job<{ userId: string }> = {
     endMemberships,
     anonymiseActivity,
     retireMemberNumbers,
+    forgetRecipient,
     ...deletionSteps('user'),
   ],
 };

@@ -1,11 +1,12 @@
 import type { User } from '@pipfold/domain/account/model';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LeaveTeam } from '@/channel/staff/LeaveTeam';
+import { OwnershipOffers } from '@/channel/staff/OwnershipOffers';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,9 +14,8 @@ import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { usePreferences } from '@/lib/session/usePreferences';
+import { NotificationsRow } from '@/customer/inbox/NotificationsRow';
 import { useUser } from '@/lib/session/useUser';
 import { DownloadDataRow } from './DownloadDataRow';
 import { ModeSwitch } from './ModeSwitch';
@@ -47,19 +47,14 @@ function Identity({ user }: { user: User }) {
 export function ProfileScreen() {
   const { t } = useTranslation();
   const user = useUser();
-  const { preferences, setNotifyEnabled } = usePreferences();
 
   return (
     <Screen title={t('account.profile.title')}>
       <QueryView query={user}>{(data) => <Identity user={data} />}</QueryView>
+      <OwnershipOffers />
       <ModeSwitch />
       <RowGroup>
-        <SwitchRow
-          icon={Bell}
-          title={t('account.profile.notifications')}
-          value={preferences.notifyEnabled}
-          onChange={setNotifyEnabled}
-        />
+        <NotificationsRow />
         {user.data && <DownloadDataRow user={user.data} />}
         <ListRow
           icon={Info}
@@ -67,6 +62,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/profile/about')}
         />
       </RowGroup>
+      <LeaveTeam />
       <RowGroup>
         <SignOutRow />
         <ListRow
