@@ -25,7 +25,9 @@ export const monthTotalsId = ({ channelId, book, month }: MonthKey) =>
 
 /** What is folded and what is not yet, as one. */
 export function ledgerOf(months: MonthTotals[], shards: Shard[]): Ledger {
-  const ledger = Object.fromEntries(months.flatMap(({ days }) => Object.entries(days)));
+  const ledger = Object.fromEntries(
+    months.flatMap(({ days }) => Object.entries(JSON.parse(days) as Ledger)),
+  );
   for (const { day, totals } of shards) ledger[day] = sumTotals([ledger[day] ?? {}, totals]);
   return ledger;
 }
@@ -34,7 +36,7 @@ export function ledgerOf(months: MonthTotals[], shards: Shard[]): Ledger {
 export const foldIntoMonth = (key: MonthKey, shards: Shard[], held?: MonthTotals): MonthTotals => ({
   ...key,
   id: monthTotalsId(key),
-  days: ledgerOf(held ? [held] : [], shards),
+  days: JSON.stringify(ledgerOf(held ? [held] : [], shards)),
 });
 
 export const daysIn = (ledger: Ledger, { from, to }: DayRange) =>

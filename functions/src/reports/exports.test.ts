@@ -1,6 +1,5 @@
 import { DAY } from '@pipfold/domain/time';
 import { range, uniq } from 'es-toolkit';
-import { AggregateQuery } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { expectRefusal, openTill } from '../../test/till';
 import { record } from '../activity/recorder';
@@ -95,7 +94,8 @@ describe('exporting the activity log', () => {
   });
 
   it('refuses at once a log too long for a phone to hold', async () => {
-    vi.spyOn(AggregateQuery.prototype, 'get').mockResolvedValueOnce({
+    const counting = Object.getPrototypeOf(server.db.activity.count());
+    vi.spyOn(counting, 'get').mockResolvedValueOnce({
       data: () => ({ count: 250_001 }),
     });
     await expectRefusal(pageOf({}), 'exportTooLarge');

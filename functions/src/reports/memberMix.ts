@@ -1,24 +1,29 @@
-import type { Audience } from '@pipfold/domain/audiences/model';
+import type { Member } from '@pipfold/domain/members/model';
 import { RECENCY_BANDS, type MemberMix } from '@pipfold/domain/reports/model';
-import { audienceQuery } from '../audiences/query';
+import { sum } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
+import { activeMembers, criteriaFor } from '../audiences/query';
 import type { SnapshotCall } from './readLedger';
 
-/** Counted as audiences, so a pip to "lapsed" reaches as many as the report said. */
+/** The bands have an audience's own bounds, so a pip to the lapsed reaches as many as were reported. */
 export async function readMemberMix(call: SnapshotCall): Promise<MemberMix> {
-  async function count(audience: Audience) {
-    const { query } = audienceQuery(call, call.channel, audience);
-    return (await call.snapshot.get(query.count())).data().count;
-  }
+  const members = activeMembers(call, call.channel.id);
+  const count = async (query: Query<Member>) =>
+    (await call.snapshot.get(query.count())).data().count;
+  const awaySince = (inactiveDays: number) =>
+    criteriaFor(call, call.channel, { inactiveDays }).lastActiveBy;
 
-  const [silver, gold, ...awayAtLeast] = await Promise.all([
-    count({ tiers: ['silver'] }),
-    count({ tiers: ['gold'] }),
-    ...RECENCY_BANDS.map((inactiveDays) => count(inactiveDays ? { inactiveDays } : 'all')),
+  const bands = RECENCY_BANDS.map((from, band) => {
+    const until = RECENCY_BANDS[band + 1];
+    const away = from ? members.where('lastActiveAt', '<=', awaySince(from)) : members;
+    return until ? away.where('lastActiveAt', '>', awaySince(until)) : away;
+  });
+  const [silver, gold, ...recency] = await Promise.all([
+    count(members.where('tier', '==', 'silver')),
+    count(members.where('tier', '==', 'gold')),
+    ...bands.map(count),
   ]);
-  const [total = 0] = awayAtLeast;
-  return {
-    total,
-    tiers: { basic: total - silver - gold, silver, gold },
-    recency: awayAtLeast.map((away, band) => away - (awayAtLeast[band + 1] ?? 0)),
-  };
+
+  const total = sum(recency);
+  return { total, tiers: { basic: total - silver - gold, silver, gold }, recency };
 }
