@@ -10,7 +10,7 @@
   }
 
   html :focus-visible {
-    outline: 2px solid var(--color-accent);
+    outline: 2px solid var(--color-ink);
     outline-offset: -2px;
   }
 }

@@ -1,9 +1,9 @@
 import type { Brand } from '@pipfold/domain/channels/model';
-import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { fixedColors } from '@/lib/theme/tokens';
 import { useCardColors } from '@/lib/theme/useColors';
+import { LogoImage } from './LogoImage';
 import { initialOf } from './ui/initialOf';
 import { Text } from './ui/Text';
 
@@ -44,15 +44,7 @@ export function ChannelLogo({ channel, size = 40, onCard }: Props) {
           {initialOf(channel.name)}
         </Text>
       )}
-      {logoUrl ? (
-        <Image
-          source={logoUrl}
-          recyclingKey={logoUrl}
-          alt=""
-          onLoad={() => setLoadedUrl(logoUrl)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {logoUrl ? <LogoImage url={logoUrl} onLoad={() => setLoadedUrl(logoUrl)} /> : null}
     </View>
   );
 }

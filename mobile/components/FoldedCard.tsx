@@ -1,11 +1,11 @@
 import type { CardTheme } from '@pipfold/domain/channels/model';
+import { MARK_PATHS } from '@pipfold/domain/look/mark';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fixedColors, radii } from '@/lib/theme/tokens';
 import { useCardColors } from '@/lib/theme/useColors';
-import { SEED } from './Brand';
 
 const FOLD = 32;
 // The corner overlaps the two slabs beside it, so that no seam shows.
@@ -43,7 +43,7 @@ export function FoldedCard({ theme, shape = 'card', watermark, children }: Props
       >
         {watermark && (
           <Svg width={192} height={144} viewBox="10 20 30 22.5">
-            <Path d={SEED} fill={strip} opacity={0.5} />
+            <Path d={MARK_PATHS.seed} fill={strip} opacity={0.5} />
           </Svg>
         )}
       </View>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from './Button';
@@ -40,6 +40,12 @@ export function PagedList<T>({
 }: Props<T>) {
   const { t } = useTranslation();
   const items = query.data ?? [];
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = async () => {
+    setRefreshing(true);
+    await query.refetch();
+    setRefreshing(false);
+  };
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
   };
@@ -83,6 +89,8 @@ export function PagedList<T>({
       // After a failure the button asks again, so that scrolling does not retry without end.
       onEndReached={query.error ? undefined : loadMore}
       onEndReachedThreshold={0.5}
+      refreshing={refreshing}
+      onRefresh={refresh}
       // New rows arrive at the top, where they should be seen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabTitle } from '@/lib/platform/browserTab';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useIsWide } from './useIsWide';
 
 const WIDTHS = { narrow: 'max-w-narrow', wide: 'max-w-wide', full: '' };
 
@@ -29,7 +30,8 @@ export function Screen({
   ...header
 }: Props) {
   const insets = useSafeAreaInsets();
-  const column = clsx('w-full self-center', WIDTHS[width]);
+  const isRoomy = useIsWide() && width === 'wide';
+  const column = clsx('w-full self-center', WIDTHS[width], isRoomy && 'px-4');
   useTabTitle(header.title);
 
   return (
@@ -54,9 +56,9 @@ export function Screen({
             key={page}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName={clsx(column, 'grow gap-6 px-4 pb-8 pt-1')}
+            contentContainerClassName={clsx(column, 'grow')}
           >
-            {children}
+            <View className="grow gap-6 px-4 pb-8 pt-1">{children}</View>
           </ScrollView>
         ) : (
           <View className={clsx(column, 'flex-1')}>{children}</View>
@@ -64,7 +66,12 @@ export function Screen({
         {footer ? (
           <View className="border-t border-line">
             <View className={clsx(column, 'items-end')}>
-              <View className="w-full max-w-narrow flex-row items-center justify-end gap-3 px-4 py-3">
+              <View
+                className={clsx(
+                  'w-full flex-row items-center justify-end gap-3 px-4 py-3',
+                  isRoomy && 'max-w-[27rem]',
+                )}
+              >
                 {footer}
               </View>
             </View>

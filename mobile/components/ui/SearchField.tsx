@@ -22,7 +22,7 @@ export function SearchField({ label, value, onChange, className, ...input }: Pro
   return (
     <View
       className={clsx(
-        'min-h-12 flex-row items-center rounded-panel border border-line bg-surface ps-3.5 web:focus-within:border-accent',
+        'min-h-12 flex-row items-center rounded-panel border border-line bg-surface ps-3.5 web:focus-within:border-ink',
         className,
       )}
     >

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { SheetHeader } from './SheetHeader';
+import { useSheetFooter } from './useSheetFooter';
 
 const MAX_WIDTH = 520;
 
@@ -28,9 +29,11 @@ function Backdrop(props: BottomSheetBackdropProps) {
 /** A sheet that rises over the screen, as tall as its content. */
 export function Sheet({ open, onClose, title, footer, children }: SheetProps) {
   const sheet = useRef<BottomSheetModal>(null);
+  const isUp = useRef(false);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const footerComponent = useSheetFooter(footer);
 
   const closeOnBack = useEffectEvent(() => {
     onClose();
@@ -39,39 +42,43 @@ export function Sheet({ open, onClose, title, footer, children }: SheetProps) {
 
   useEffect(() => {
     if (!open) return;
-    const presented = sheet.current;
+    const modal = sheet.current;
     Keyboard.dismiss();
-    presented?.present();
+    modal?.present();
+    isUp.current = true;
     const back = BackHandler.addEventListener('hardwareBackPress', () => closeOnBack());
     return () => {
       back.remove();
-      presented?.dismiss();
+      // A sheet that is dismissed again after being swiped away never opens again.
+      if (isUp.current) modal?.dismiss();
+      isUp.current = false;
     };
   }, [open]);
+
+  const reportSwipe = () => {
+    if (!isUp.current) return;
+    isUp.current = false;
+    onClose();
+  };
 
   return (
     <BottomSheetModal
       ref={sheet}
-      onDismiss={open ? onClose : undefined}
+      onDismiss={reportSwipe}
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + 16}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
+      footerComponent={footerComponent}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          className="gap-4 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
+      <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+        <View aria-modal onAccessibilityEscape={onClose} className="gap-4 px-4 pb-2">
           <SheetHeader title={title} onClose={onClose} />
           {children}
-          {footer ? <View className="flex-row gap-3">{footer}</View> : null}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

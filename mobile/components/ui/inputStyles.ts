@@ -6,9 +6,10 @@ type State = { focused?: boolean; error?: string };
 export const inputBox = ({ focused, error }: State) =>
   clsx('min-h-12 rounded-input border bg-surface', {
     'border-danger': error,
-    'border-accent': !error && focused,
+    // The accent is too near the error's red to mark the focus.
+    'border-ink': !error && focused,
     'border-outline': !error && !focused,
-    'web:outline web:outline-[3px] web:outline-accent-tint': focused,
+    'web:outline web:outline-[3px] web:outline-line': focused,
   });
 
 export const INPUT_TEXT = 'min-w-0 font-regular text-[1rem] text-ink';

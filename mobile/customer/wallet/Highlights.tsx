@@ -26,7 +26,7 @@ export function Highlights({ highlights, now }: Props) {
       role="group"
       aria-label={t('wallet.highlights.label')}
       showsHorizontalScrollIndicator={false}
-      className="-mx-4"
+      className="-mx-4 mb-3"
       contentContainerClassName={clsx('gap-2 px-4', isAlone && 'w-full')}
     >
       {highlights.map(({ kind, id, title, endsAt, card }) => {

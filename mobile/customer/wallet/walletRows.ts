@@ -1,6 +1,6 @@
 import type { WalletCard } from '@pipfold/domain/wallet/cards';
 
-const FULL_FACES = 3;
+export const FULL_FACES = 3;
 
 export type WalletRow =
   | { look: 'full'; card: WalletCard }

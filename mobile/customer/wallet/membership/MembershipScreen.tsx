@@ -8,6 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { ChannelCoupons } from '@/customer/coupons/ChannelCoupons';
+import { NotificationPrompt } from '@/customer/inbox/NotificationPrompt';
 import { ChannelPips } from '@/customer/pips/ChannelPips';
 import { usePreferences } from '@/lib/session/usePreferences';
 import { useGainedCard } from '../useGainedCard';
@@ -65,6 +66,7 @@ export function MembershipScreen() {
                 <StampCards channelId={channelId} theme={card.channel.theme} />
                 <ChannelCoupons channelId={channelId} />
                 <ChannelPips channelId={channelId} />
+                <NotificationPrompt channelName={card.channel.name} />
               </>
             )}
             <History channelId={channelId} />
