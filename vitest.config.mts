@@ -1,7 +1,5 @@
 import path from 'node:path';
 import { defineConfig } from 'vitest/config';
-import { emulatorEnv } from './dev/stack/emulatorEnv';
-import { serverTestOffset } from './dev/stack/ports';
 
 export default defineConfig({
   test: {
@@ -12,15 +10,16 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{domain,mobile,dev,bench}/**/*.test.ts'],
+          exclude: ['**/node_modules', 'dev/checks'],
           testTimeout: 30_000,
         },
       },
       {
         test: {
           name: 'functions',
-          include: ['functions/**/*.test.ts'],
+          include: ['{functions,dev/checks}/**/*.test.ts'],
+          setupFiles: 'dev/checks/serverTestFile.ts',
           globalSetup: 'dev/checks/serverTestEmulators.ts',
-          env: emulatorEnv(serverTestOffset()),
           // Colliding transactions back off for seconds on the emulator.
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -1,13 +1,9 @@
 import type { MediaStore } from '@/lib/services';
+import { deskClient } from './desk/client';
 
 /** Keeps images in the desk's folder. Uploads fail while the desk's switch says so. */
 export const fakeMedia = (deskUrl: string): MediaStore => ({
-  async upload({ uri }) {
-    const body = await (await fetch(uri)).blob();
-    const response = await fetch(`${deskUrl}/media`, { method: 'POST', body });
-    if (!response.ok) throw new Error(await response.text());
-    return `${deskUrl}/media/${(await response.json()).name}`;
-  },
+  upload: async ({ uri }) => deskClient(deskUrl).saveImage(await (await fetch(uri)).blob()),
   async remove(url) {
     await fetch(url, { method: 'DELETE' });
   },

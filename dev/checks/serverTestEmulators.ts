@@ -1,4 +1,5 @@
 import { buildPlaces } from '@pipfold/functions/build/places';
+import { noop } from 'es-toolkit';
 import { portsAt } from '../addresses';
 import { startEmulators } from '../stack/emulators';
 import { isPortFree, serverTestOffset } from '../stack/ports';
@@ -7,6 +8,6 @@ import { isPortFree, serverTestOffset } from '../stack/ports';
 export async function setup() {
   await buildPlaces();
   const offset = serverTestOffset();
-  if (!(await isPortFree(portsAt(offset).firestore))) return undefined;
+  if (!(await isPortFree(portsAt(offset).firestore))) return noop;
   return startEmulators({ offset });
 }

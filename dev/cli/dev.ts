@@ -10,6 +10,7 @@ import { DEMO_LOGINS } from '../demoLogins';
 import { seedDemo } from '../seed/seedDemo';
 import { startMetro } from '../stack/app';
 import { startBackend } from '../stack/backend';
+import { requireEmulatorTools } from '../stack/emulators';
 import { fromRoot } from '../stack/paths';
 import { devOffset, requireFreePorts } from '../stack/ports';
 import { SetupError } from '../stack/SetupError';
@@ -56,6 +57,7 @@ await runUntilStopped(async ({ onStop, onCrash }) => {
   });
   const offset = devOffset();
   const publicHost = flags.lan ? lanAddress() : LOOPBACK;
+  await requireEmulatorTools();
   await requireFreePorts(offset);
   const data = flags.empty ? undefined : await openSavedData(publicHost, offset);
 
@@ -63,13 +65,14 @@ await runUntilStopped(async ({ onStop, onCrash }) => {
   const stack = { offset, publicHost, onCrash };
   const backend = await startBackend({ ...stack, dataFolder: data?.folder });
   onStop(backend.stop);
-  onStop(await watchServer(backend.bundle));
 
   if (data?.needsSeed) {
     console.log('Making the demo data…');
-    await seedDemo(backend.services);
+    await seedDemo(backend);
     await data.markSeeded();
   }
+
+  onStop(await watchServer(backend.bundle));
 
   console.log('Starting Expo…');
   const printNews = (line: string) => {

@@ -22,6 +22,12 @@ export function deskClient(deskUrl: string) {
     now: async () => (await request<{ now: number }>('clock')).now,
     /** Moves the server's time and resolves once the sweeps have run. Zero only runs the sweeps. */
     advanceClock: (advanceMs: number) => request<{ now: number }>('clock', { advanceMs }),
+    /** Keeps an image in the desk's folder, and resolves with its address. */
+    async saveImage(image: Blob) {
+      const response = await fetch(`${deskUrl}/media`, { method: 'POST', body: image });
+      if (!response.ok) throw new Error(await response.text());
+      return `${deskUrl}/media/${(await response.json()).name}`;
+    },
     switches: () => request<Switches>('switches'),
     setSwitches: (changes: Partial<Switches>) => request<Switches>('switches', changes),
   };

@@ -13,7 +13,7 @@ import pMap from 'p-map';
 import { listTags, type MemberChanges } from '../stack/shops';
 import { personName } from './names';
 
-const MEMBERS_PER_COMMIT = 70;
+const MEMBERS_PER_COMMIT = 200;
 
 type Profile = { user?: Partial<User>; member?: MemberChanges; joinedAt?: Instant };
 
@@ -48,7 +48,7 @@ function addPage(context: Context, channel: Channel, profiles: Profile[], claime
   });
 }
 
-/** Makes `count` new people members, through the server's own joining code, thousands a second. */
+/** Makes `count` new people members, through the server's own joining code. */
 export async function addMembers(
   services: Services,
   channel: Channel,
@@ -67,5 +67,6 @@ export async function addMembers(
     return { ...profile, user: { displayName: personName(index), ...profile.user } };
   });
   const add = (page: Profile[]) => addPage(context, channel, page, claimed);
-  return (await pMap(chunk(profiles, MEMBERS_PER_COMMIT), add, { concurrency: 4 })).flat();
+  // One commit at a time: they share the day's totals, and would wait on each other's locks.
+  return (await pMap(chunk(profiles, MEMBERS_PER_COMMIT), add, { concurrency: 1 })).flat();
 }

@@ -43,7 +43,8 @@ export function startMetro({ offset, publicHost, onLine, onCrash }: MetroOptions
 }
 
 type ExportOptions = {
-  project: 'dev' | 'mobile';
+  /** An Expo project's folder, from the root. */
+  project: string;
   folder: string;
   flags: string[];
   env?: Record<string, string>;
@@ -62,13 +63,15 @@ const DEV_WEB_EXPORT = fromRoot('dev/dist');
 export const exportDevWeb = () =>
   exportApp({ project: 'dev', folder: DEV_WEB_EXPORT, flags: ['--platform', 'web'] });
 
-/** Serves what `exportDevWeb` built, as a static host would. */
-export function serveDevWeb(offset: number) {
+/** Serves a web export as a static host would. */
+export function serveWeb(folder: string, port: number) {
   const site = express()
-    .use(express.static(DEV_WEB_EXPORT))
-    .use((_, response) => response.sendFile('index.html', { root: DEV_WEB_EXPORT }));
-  return listen(site, portsAt(offset).app, LOOPBACK);
+    .use(express.static(folder))
+    .use((_, response) => response.sendFile('index.html', { root: folder }));
+  return listen(site, port, LOOPBACK);
 }
+
+export const serveDevWeb = (offset: number) => serveWeb(DEV_WEB_EXPORT, portsAt(offset).app);
 
 /** Serves one stack's app from the Metro of another. */
 export function relayMetro(offset: number, metroOffset: number) {

@@ -48,6 +48,13 @@ export async function startBackend(options: BackendOptions) {
     onCrash,
   });
 
+  /** Keeps the emulator from starting the jobs that `task` queues, so that `task` can run them. */
+  async function withoutTriggers<Result>(task: () => Promise<Result>) {
+    const turn = (verb: string) =>
+      fetch(`${urls.hub}/functions/${verb}BackgroundTriggers`, { method: 'PUT' });
+    await turn('disable');
+    return task().finally(() => turn('enable'));
+  }
   async function reset() {
     const database = `${urls.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)`;
     await fetch(`${database}/documents`, { method: 'DELETE' });
@@ -57,8 +64,21 @@ export async function startBackend(options: BackendOptions) {
     await stopEmulators();
     await desk.stop();
   }
-  return { offset, urls, services, bundle, sweep, markReady: desk.markReady, reset, stop };
+  return {
+    offset,
+    publicHost,
+    urls,
+    services,
+    bundle,
+    sweep,
+    markReady: desk.markReady,
+    withoutTriggers,
+    reset,
+    stop,
+  };
 }
+
+export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** An empty backend on ports of its own, which leaves nothing behind. */
 export async function startThrowawayBackend() {

@@ -42,6 +42,16 @@ export const operationCaller =
       idToken,
     ) as Promise<OutputOf<Name>>;
 
+/** Trades a custom token for a session, as `signInWithCustomToken` does. */
+export const exchangeToken = (
+  urls: StackUrls,
+  token: string,
+): Promise<{ idToken: string; refreshToken: string }> =>
+  post(
+    `${urls.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=${API_KEY}`,
+    { token, returnSecureToken: true },
+  );
+
 /** Signs a person in, a new one unless the address is known, to call operations as them. */
 export async function signIn(urls: StackUrls, login: Partial<Login> = {}) {
   const { user, token } = await deskClient(urls.desk).signIn({
@@ -49,10 +59,7 @@ export async function signIn(urls: StackUrls, login: Partial<Login> = {}) {
     displayName: 'Robin Customer',
     ...login,
   });
-  const { idToken, refreshToken }: Record<'idToken' | 'refreshToken', string> = await post(
-    `${urls.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=${API_KEY}`,
-    { token, returnSecureToken: true },
-  );
+  const { idToken, refreshToken } = await exchangeToken(urls, token);
   return { ...user, idToken, refreshToken, call: operationCaller(urls, idToken) };
 }
 

@@ -65,7 +65,7 @@ async function offlineCliEnv(offset: number, scratch: string) {
   };
 }
 
-async function requireEmulatorTools(): Promise<void> {
+export async function requireEmulatorTools(): Promise<void> {
   if (!findOnPath('firebase')) {
     throw new SetupError('The Firebase CLI is missing: run `npm install -g firebase-tools@14`.');
   }

@@ -1,4 +1,5 @@
-import { urlsAt } from '@pipfold/dev/addresses';
+import { PROJECT_ID, urlsAt } from '@pipfold/dev/addresses';
+import { saveIndexUsage } from '@pipfold/dev/checks/indexUsage';
 import { deskClient } from '@pipfold/dev/desk/client';
 import { devServices } from '@pipfold/dev/server/devServices';
 import { relayMetro, serveDevWeb } from '@pipfold/dev/stack/app';
@@ -17,8 +18,18 @@ async function startOwnStack() {
   const stopApp = await (reuse === 'app'
     ? relayMetro(backend.offset, devOffset())
     : serveDevWeb(backend.offset));
-  const { urls, services, reset } = backend;
-  return { urls, services, reset, stop: () => stopApp().then(backend.stop) };
+  const { urls, services } = backend;
+  return {
+    urls,
+    services,
+    // Loaded on demand, because it brings the whole server and an image library with it.
+    seedDemo: async () => (await import('@pipfold/dev/seed/seedDemo')).seedDemo(backend),
+    async clearUp() {
+      await saveIndexUsage(urls.firestore, PROJECT_ID);
+      await backend.reset();
+    },
+    stop: () => stopApp().then(backend.stop),
+  };
 }
 
 function joinDevStack() {
@@ -27,7 +38,8 @@ function joinDevStack() {
   return {
     urls: urlsAt(offset),
     services: devServices(offset),
-    reset: leaveAlone,
+    seedDemo: leaveAlone,
+    clearUp: leaveAlone,
     stop: leaveAlone,
   };
 }

@@ -43,9 +43,9 @@ export const test = base.extend<Fixtures, { stack: Stack }>({
 
   watchdog: [
     async ({ stack }, use) => {
-      await stack.reset();
       const watchdog = createWatchdog();
       await use(watchdog);
+      await stack.clearUp();
       expect(watchdog.problems(), 'console errors and outside requests').toEqual([]);
     },
     { auto: true },

@@ -1,10 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useRef } from 'react';
 import { services, type MediaFile } from '../services';
 import { pickImage } from './pickImage';
 
 type Options = { channelId: string; cropSquare: boolean; onChange: (url: string | null) => void };
+
+const UPLOAD = ['imageUpload'];
+
+/** A form that is saved while this is true would leave its image behind. */
+export const useIsUploading = () => useIsMutating({ mutationKey: UPLOAD }) > 0;
 
 /** Picks and uploads an image. One that fails to upload is kept, so `retry` needs no second pick. */
 export function useImageUpload({ channelId, cropSquare, onChange }: Options) {
@@ -19,6 +24,7 @@ export function useImageUpload({ channelId, cropSquare, onChange }: Options) {
   }
 
   const upload = useMutation({
+    mutationKey: UPLOAD,
     mutationFn: (file: MediaFile) => services().media.upload(file, channelId),
     onSuccess: change,
   });

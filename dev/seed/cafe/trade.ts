@@ -1,0 +1,44 @@
+import { addDays, dayOf, HOUR, type Day, type Instant } from '@pipfold/domain/time';
+import { transactWithoutLocks } from '@pipfold/functions/core/transact';
+import { startOfDay } from '@pipfold/functions/core/zones';
+import { randomInt, sample } from 'es-toolkit';
+import { TIME_ZONE, type Stage } from '../stage';
+import { happens, weightedIndex } from './chance';
+import type { Cafe } from './openCafe';
+import { isIn, type Patron, type Period } from './patrons';
+import { serve } from './serve';
+
+const OPENS_AT = 7;
+const BUSYNESS_BY_HOUR = [6, 15, 14, 8, 6, 12, 11, 6, 6, 5, 4, 2];
+const BUSYNESS_FROM_SUNDAY = [1.15, 0.85, 0.65, 0.9, 0.95, 1.1, 1.5];
+const LUNCH_HOURS = [12, 13];
+
+function comes({ member, tempted, appetiteAt }: Patron, day: Day, at: Instant) {
+  const busyness = BUSYNESS_FROM_SUNDAY[new Date(day).getUTCDay()] ?? 1;
+  const temptation = tempted && isIn(tempted, at) ? tempted.by : 0;
+  return at > member.joinedAt && happens((appetiteAt(at) + temptation) * busyness);
+}
+
+/** Plays the café's visits during `period`, one commit a day. */
+export async function trade(stage: Stage, cafe: Cafe, patrons: Patron[], period: Period) {
+  const lastDay = dayOf(period.to, TIME_ZONE);
+  for (let day = dayOf(period.from, TIME_ZONE); day <= lastDay; day = addDays(day, 1)) {
+    const midnight = startOfDay(day, TIME_ZONE);
+    await transactWithoutLocks(stage, (work) => {
+      for (const patron of patrons) {
+        const hour = OPENS_AT + weightedIndex(BUSYNESS_BY_HOUR);
+        const at = midnight + hour * HOUR + randomInt(HOUR);
+        // A period can begin mid-day, and nobody comes both before and after that.
+        const cameToday = (patron.member.lastVisitAt ?? 0) >= midnight;
+        if (cameToday || !isIn(period, at) || !comes(patron, day, at)) continue;
+
+        work.now = at;
+        const isLunch = patron.eatsLunch && LUNCH_HOURS.includes(hour);
+        serve(
+          { work, till: sample(cafe.tills), patron },
+          isLunch ? cafe.lunchCard : cafe.coffeeCard,
+        );
+      }
+    });
+  }
+}

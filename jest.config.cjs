@@ -1,0 +1,38 @@
+// Packages that ship only modern modules or Flow, and so go through Babel like our own code.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+  'lucide-react-native',
+  'nativewind',
+  'gifted-charts-core',
+  'd3-',
+  'internmap',
+  'supercluster',
+  'kdbush',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['mobile', 'dev'],
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './mobile/test/nativeModules.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./mobile/babel.config.js'),
+        caller: { name: 'metro', bundler: 'metro', platform },
+        plugins: ['dynamic-import-node'],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
