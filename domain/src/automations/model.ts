@@ -26,6 +26,8 @@ export interface Automation {
   /** When it was switched on, or null while it is off. */
   enabledAt: Instant | null;
   form: AutomationForm;
+  /** What an amount in the form was typed in. The channel's own can change. */
+  currency: string;
   /** The pip and coupon that go out. New wording makes new ones, so what was sent stands. */
   pipId: string;
   couponId: string | null;

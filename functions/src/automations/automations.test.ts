@@ -155,7 +155,7 @@ describe('an automatic pip’s coupon', () => {
     }
     const report = await asOwner('report', { range: { from: '2027-03-01', to: '2027-06-08' } });
     expect(report.automations).toMatchObject([
-      { kind: 'winBack', funnel: { reached: 3, views: 3, collects: 3, collectsUsed: 3 } },
+      { kind: 'winBack', pip: { reached: 3, views: 3, collects: 3, collectsUsed: 3 } },
     ]);
   });
 });

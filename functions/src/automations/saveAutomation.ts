@@ -64,16 +64,19 @@ const saysTheSame = ({ form: saved }: Automation, form: AutomationForm) =>
 export const saveAutomation: Handler<'automations.save'> = (call, { kind, enabled, form }) =>
   transact(call, async (work) => {
     const { channel, now } = call;
+    const { currency } = channel;
     const id = automationId(channel.id, kind);
     const ref = work.db.automations.doc(id);
     const saved = await work.get(ref);
     await spend(work, SAVES, channel.id);
 
     const { pipId, couponId } =
-      saved && saysTheSame(saved, form) ? saved : createContent(work, channel, kind, form);
+      saved?.currency === currency && saysTheSame(saved, form)
+        ? saved
+        : createContent(work, channel, kind, form);
     const onSince = saved?.enabledAt ?? null;
     const enabledAt = enabled ? (onSince ?? now) : null;
-    work.set(ref, { id, channelId: channel.id, kind, enabledAt, form, pipId, couponId });
+    work.set(ref, { id, channelId: channel.id, kind, enabledAt, form, currency, pipId, couponId });
 
     const movesDates = onSince === null || saved?.form.inactiveDays !== form.inactiveDays;
     if (enabled && movesDates && kind !== 'welcome') {

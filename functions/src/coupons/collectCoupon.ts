@@ -32,7 +32,7 @@ function validityOfCopy(coupon: Coupon, { timeZone }: Channel, now: Instant): Va
   return { validFrom: now, validTo: endOfDay(lastDay, timeZone), timeZone };
 }
 
-function copyOf(
+export function copyOf(
   coupon: Coupon,
   channel: Channel,
   now: Instant,

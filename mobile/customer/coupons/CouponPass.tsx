@@ -46,7 +46,7 @@ export function CouponPass({ copy, channel, children }: Props) {
         </View>
       </View>
       <View>
-        <View className="min-h-[400px] justify-center rounded-b-sheet border-x border-b border-line bg-surface p-5">
+        <View className="min-h-[384px] justify-center rounded-b-sheet border-x border-b border-line bg-surface p-5">
           {children}
         </View>
         <View aria-hidden className="absolute inset-x-0 top-[-3px]">

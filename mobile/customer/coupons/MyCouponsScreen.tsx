@@ -20,10 +20,13 @@ const EMPTY_ICONS = { active: Ticket, used: TicketCheck, expired: Hourglass };
 export function MyCouponsScreen() {
   const { t } = useTranslation();
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('active');
+  const held = useHeldCoupons();
+  const expired = usePastCoupons('expired');
+  const justLapsed = held.lapsed.filter(({ id }) => !expired.data?.some((copy) => copy.id === id));
   const queries = {
-    active: useHeldCoupons(),
+    active: held,
     used: usePastCoupons('used'),
-    expired: usePastCoupons('expired'),
+    expired: { ...expired, data: expired.data && [...justLapsed, ...expired.data] },
   };
   const explore = { label: t('coupons.mine.explore'), onPress: () => router.navigate('/explore') };
 

@@ -17,7 +17,7 @@ import { useRedeemCode } from './useRedeemCode';
 
 type Props = { instanceId: string };
 
-const LARGEST_QR = 280;
+const LARGEST_QR = 314;
 /** The screen's gutter and the pass's padding, on both sides. */
 const MARGINS = 76;
 

@@ -21,9 +21,13 @@ export function useHeldCoupons() {
     },
     { live: true, offline: true },
   );
-  const held = useMemo(
-    () => data?.filter((copy) => copyStateAt(copy, now) === 'active'),
+  const byClock = useMemo(
+    () => ({
+      data: data?.filter((copy) => copyStateAt(copy, now) === 'active'),
+      /** Past their end, though not yet stored as expired. */
+      lapsed: data?.filter((copy) => copyStateAt(copy, now) === 'expired') ?? [],
+    }),
     [data, now],
   );
-  return { data: held, error, refetch };
+  return { ...byClock, error, refetch };
 }

@@ -29,7 +29,7 @@ export function AutomationCard({ kind, saved }: Props) {
   const { channel } = useOffice();
   const form = saved?.form ?? readyForm(kind, channel.name);
   const name = t(`automations.kinds.${kind}.name`);
-  const offer = form.coupon && readOffer(form.coupon, channel.currency);
+  const offer = saved?.form.coupon && readOffer(saved.form.coupon, saved.currency);
 
   const [asking, setAsking] = useState(false);
   const lapsed = useLapsedCount(asking ? form.inactiveDays : null);

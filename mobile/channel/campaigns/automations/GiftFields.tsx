@@ -8,7 +8,9 @@ import { FormField } from '@/components/ui/FormField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { WordingFields } from '../coupons/WordingFields';
+import { GiftTicket } from './GiftTicket';
 import { readyCoupon } from './presets';
 
 type Props = { kind: AutomationKind };
@@ -16,6 +18,7 @@ type Props = { kind: AutomationKind };
 /** An automatic pip's optional coupon. What was typed comes back if it is switched off and on. */
 export function GiftFields({ kind }: Props) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { control, getValues, reset } = useFormContext<AutomationForm>();
   const coupon = useWatch({ control, name: 'coupon' });
   const [setAside, putAside] = useState(() => readyCoupon(kind));
@@ -36,6 +39,7 @@ export function GiftFields({ kind }: Props) {
           onChange={include}
         />
       </RowGroup>
+      {!isWide && <GiftTicket />}
       {coupon && (
         <>
           <WordingFields at="coupon." />

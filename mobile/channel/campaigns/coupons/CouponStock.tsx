@@ -8,46 +8,42 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatTile } from '@/components/ui/StatTile';
 import { useOperationQuery } from '@/lib/api/useOperationQuery';
-import { useDoc } from '@/lib/data/useDoc';
-import { useNow } from '@/lib/data/useNow';
 import { formatNumber } from '@/lib/format/numbers';
-import { WithdrawCoupon } from './WithdrawCoupon';
+import { useRunningCoupon } from './useRunningCoupon';
 
 type Props = { campaign: Campaign<'coupon'> };
 
-/** Where a running coupon's copies are, and the way to take them back. */
+/** Where a running coupon's copies are. */
 export function CouponStock({ campaign }: Props) {
   const { t } = useTranslation();
-  const now = useNow();
-  const key = { channelId: campaign.channelId, couponId: campaign.id };
-  const coupon = useDoc('coupons', campaign.id, { live: true }).data;
-  const isRunning = coupon && coupon.status !== 'scheduled' && now < coupon.validTo;
-  const stock = useOperationQuery('coupons.stock', isRunning ? key : null, { staleTime: 0 });
+  const coupon = useRunningCoupon(campaign.id);
+  const stock = useOperationQuery(
+    'coupons.stock',
+    coupon?.withdrawn === false ? { channelId: coupon.channelId, couponId: coupon.id } : null,
+    { staleTime: 0 },
+  );
 
-  if (coupon?.withdrawn) return <Notice tone="neutral" message={t('coupons.withdraw.done')} />;
-  if (!isRunning) return null;
+  if (!coupon) return null;
+  if (coupon.withdrawn) return <Notice tone="neutral" message={t('coupons.withdraw.done')} />;
 
   return (
     <QueryView query={stock} skeleton={<Skeleton className="h-24" />}>
       {({ remaining, held }) => (
-        <>
-          <Grid minItemWidth={136} maxColumns={2}>
-            <StatTile
-              icon={Layers}
-              label={t('coupons.stock.remaining')}
-              value={
-                remaining === null
-                  ? t('coupons.editor.unlimited')
-                  : t('common.progress', {
-                      done: coupon.soldOut ? 0 : remaining,
-                      total: coupon.totalQty,
-                    })
-              }
-            />
-            <StatTile icon={Wallet} label={t('coupons.stock.held')} value={formatNumber(held)} />
-          </Grid>
-          <WithdrawCoupon {...key} />
-        </>
+        <Grid minItemWidth={136} maxColumns={2}>
+          <StatTile
+            icon={Layers}
+            label={t('coupons.stock.remaining')}
+            value={
+              remaining === null
+                ? t('coupons.editor.unlimited')
+                : t('common.progress', {
+                    done: coupon.soldOut ? 0 : remaining,
+                    total: coupon.totalQty,
+                  })
+            }
+          />
+          <StatTile icon={Wallet} label={t('coupons.stock.held')} value={formatNumber(held)} />
+        </Grid>
       )}
     </QueryView>
   );

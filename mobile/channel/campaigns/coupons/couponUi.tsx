@@ -11,6 +11,7 @@ import { CouponStock } from './CouponStock';
 import { LimitsStep } from './LimitsStep';
 import { OfferStep } from './OfferStep';
 import { TypedTicket } from './TypedTicket';
+import { WithdrawCoupon } from './WithdrawCoupon';
 
 const untilText = (endDay: string) =>
   day.safeParse(endDay).success
@@ -44,4 +45,5 @@ export const couponUi: KindUi<'coupon'> = {
     { icon: UserRound, label: t('coupons.editor.perMember'), value: formatNumber(perMemberLimit) },
   ],
   Extras: CouponStock,
+  ManageExtras: WithdrawCoupon,
 };
