@@ -5,12 +5,12 @@ import { createUser } from '@pipfold/functions/account/createUser';
 import { openContext, type Context } from '@pipfold/functions/core/context';
 import { randomId } from '@pipfold/functions/core/random';
 import type { Services } from '@pipfold/functions/core/services';
-import { transactWithoutLocks } from '@pipfold/functions/core/transact';
 import { enrol, updateMember } from '@pipfold/functions/members/membership';
 import { chunk, range, uniq } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { listTags, type MemberChanges } from '../stack/shops';
+import { inOneCommit } from './inOneCommit';
 import { personName } from './names';
 
 const MEMBERS_PER_COMMIT = 200;
@@ -18,7 +18,7 @@ const MEMBERS_PER_COMMIT = 200;
 type Profile = { user?: Partial<User>; member?: MemberChanges; joinedAt?: Instant };
 
 function addPage(context: Context, channel: Channel, profiles: Profile[], claimed: Set<string>) {
-  return transactWithoutLocks(context, async (commit) => {
+  return inOneCommit(context, async (commit) => {
     const work = {
       ...commit,
       // New people have no documents, and `claimed` knows their numbers, so nothing need be read.

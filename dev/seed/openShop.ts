@@ -6,7 +6,6 @@ import { blankPip, type PipDraft } from '@pipfold/domain/pips/draft';
 import { refuse } from '@pipfold/domain/refusals';
 import { BLANK_STAMP_CARD, type StampCardDraft } from '@pipfold/domain/stamps/draft';
 import type { Instant } from '@pipfold/domain/time';
-import { readAll } from '@pipfold/functions/core/database';
 import { drawLogo, drawPicture, type Motif, type Palette, type Scene } from './art/draw';
 import { TIME_ZONE, type Stage } from './stage';
 

@@ -2,6 +2,9 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { SetupError } from './SetupError';
 
+// The headless shell comes first because it opens a page in about half the time.
+const BROWSERS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 export function findOnPath(...names: string[]) {
   const folders = process.env.PATH?.split(path.delimiter) ?? [];
   return names.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
@@ -9,8 +12,7 @@ export function findOnPath(...names: string[]) {
 
 /** Playwright's launch options for the Chromium of this computer, which then finds no outside host. */
 export function chromiumOptions() {
-  const executablePath =
-    process.env.PIPFOLD_CHROMIUM ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
+  const executablePath = process.env.PIPFOLD_CHROMIUM ?? findOnPath(...BROWSERS);
   if (!executablePath) {
     throw new SetupError('Chromium is missing: put it on PATH, or its path in PIPFOLD_CHROMIUM.');
   }

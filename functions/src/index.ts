@@ -20,6 +20,7 @@ setGlobalOptions({
 const settings = once(() => readSettings(process.env));
 onInit(settings);
 
+/** @public The bundle exports each of these under its own name. */
 export const functions = createFunctions({
   app: initializeApp({ serviceAccountId: process.env.SERVICE_ACCOUNT_ID || undefined }),
   clock: systemClock,

@@ -17,7 +17,7 @@ type Post = { day: number; lastsDays: number; pip: PipPlan; coupon?: Partial<Cou
 
 const POSTS = posts as Post[];
 const OPENING_DAY = -183;
-const JOINS = { atOpening: 50, perDay: 2 };
+const JOINS = { atOpening: 30, perDay: 1.7 };
 /** What reading a pip adds to the daily chance of a visit. */
 const PULL = { usual: 0.04, measured: 0.2 };
 

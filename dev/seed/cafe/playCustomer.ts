@@ -3,8 +3,8 @@ import type { Stage } from '../stage';
 import type { Cafe } from './openCafe';
 import { isIn, type Period } from './patrons';
 
-// Every third day, 27 times: two full cards, and seven stamps on the third.
-const JOINED_ON = -80;
+// Every third day, 17 times: one full card, and seven stamps on the next.
+const JOINED_ON = -50;
 const VISIT_DAYS = range(JOINED_ON + 1, 0, 3);
 
 /** The demo customer's visits during `period`, through the real operations. */

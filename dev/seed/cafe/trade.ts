@@ -1,7 +1,8 @@
 import { addDays, dayOf, HOUR, type Day, type Instant } from '@pipfold/domain/time';
-import { transactWithoutLocks } from '@pipfold/functions/core/transact';
+import type { Work } from '@pipfold/functions/core/work';
 import { startOfDay } from '@pipfold/functions/core/zones';
 import { randomInt, sample } from 'es-toolkit';
+import { inOneCommit } from '../inOneCommit';
 import { TIME_ZONE, type Stage } from '../stage';
 import { happens, weightedIndex } from './chance';
 import type { Cafe } from './openCafe';
@@ -19,26 +20,26 @@ function comes({ member, tempted, appetiteAt }: Patron, day: Day, at: Instant) {
   return at > member.joinedAt && happens((appetiteAt(at) + temptation) * busyness);
 }
 
-/** Plays the café's visits during `period`, one commit a day. */
-export async function trade(stage: Stage, cafe: Cafe, patrons: Patron[], period: Period) {
-  const lastDay = dayOf(period.to, TIME_ZONE);
-  for (let day = dayOf(period.from, TIME_ZONE); day <= lastDay; day = addDays(day, 1)) {
-    const midnight = startOfDay(day, TIME_ZONE);
-    await transactWithoutLocks(stage, (work) => {
-      for (const patron of patrons) {
-        const hour = OPENS_AT + weightedIndex(BUSYNESS_BY_HOUR);
-        const at = midnight + hour * HOUR + randomInt(HOUR);
-        // A period can begin mid-day, and nobody comes both before and after that.
-        const cameToday = (patron.member.lastVisitAt ?? 0) >= midnight;
-        if (cameToday || !isIn(period, at) || !comes(patron, day, at)) continue;
+function tradeFor(day: Day, work: Work, cafe: Cafe, patrons: Patron[], period: Period) {
+  const midnight = startOfDay(day, TIME_ZONE);
+  for (const patron of patrons) {
+    const hour = OPENS_AT + weightedIndex(BUSYNESS_BY_HOUR);
+    const at = midnight + hour * HOUR + randomInt(HOUR);
+    // A period can begin mid-day, and nobody comes both before and after that.
+    const cameToday = (patron.member.lastVisitAt ?? 0) >= midnight;
+    if (cameToday || !isIn(period, at) || !comes(patron, day, at)) continue;
 
-        work.now = at;
-        const isLunch = patron.eatsLunch && LUNCH_HOURS.includes(hour);
-        serve(
-          { work, till: sample(cafe.tills), patron },
-          isLunch ? cafe.lunchCard : cafe.coffeeCard,
-        );
-      }
-    });
+    work.now = at;
+    const card = patron.eatsLunch && LUNCH_HOURS.includes(hour) ? cafe.lunchCard : cafe.coffeeCard;
+    serve({ work, till: sample(cafe.tills), patron }, card);
   }
 }
+
+/** Plays the café's visits during `period`. */
+export const trade = (stage: Stage, cafe: Cafe, patrons: Patron[], period: Period) =>
+  inOneCommit(stage, (work) => {
+    const lastDay = dayOf(period.to, TIME_ZONE);
+    for (let day = dayOf(period.from, TIME_ZONE); day <= lastDay; day = addDays(day, 1)) {
+      tradeFor(day, work, cafe, patrons, period);
+    }
+  });
