@@ -1,5 +1,12 @@
 import { useIsRestoring } from '@tanstack/react-query';
-import { Redirect, router, Stack, useCurrentRouteInfo } from 'expo-router';
+import {
+  Redirect,
+  router,
+  Stack,
+  useGlobalSearchParams,
+  usePathname,
+  useSegments,
+} from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useNotifications } from '@/lib/notifications/useNotifications';
 import { useUser, useUserId } from '@/lib/session/useUser';
@@ -9,8 +16,16 @@ import { loadDeferredScreens } from './lazyScreen';
 // Long enough for the Wallet to be drawn, short enough that the next tap finds its screen loaded.
 const PRELOAD_AFTER_MS = 1000;
 
+function useAddress() {
+  const pathname = usePathname();
+  const segments: string[] = useSegments();
+  const params = Object.entries(useGlobalSearchParams<Record<string, string>>());
+  const query = params.filter(([name]) => !segments.includes(`[${name}]`));
+  return query.length > 0 ? `${pathname}?${new URLSearchParams(query)}` : pathname;
+}
+
 function Detour({ to }: { to: string }) {
-  const [from] = useState(useCurrentRouteInfo()?.pathnameWithParams ?? '/');
+  const [from] = useState(useAddress());
   useEffect(() => awaitPath(from), [from]);
   return <Redirect href={to} />;
 }

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +30,7 @@ export function Screen({
   children,
   ...header
 }: Props) {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isRoomy = useIsWide() && width === 'wide';
   const column = clsx('w-full self-center', WIDTHS[width], isRoomy && 'px-4');
@@ -37,7 +39,8 @@ export function Screen({
   return (
     <View
       role="main"
-      className="flex-1 bg-page"
+      // A browser would let the keyboard wander into the tabs that lie behind.
+      className={clsx('flex-1 bg-page', !isFocused && 'web:invisible')}
       // Under a tab's first screen, the tab bar clears the home bar.
       style={{
         paddingTop: insets.top,
