@@ -18,17 +18,17 @@ const firstTile = z
   .max(2 ** maxZoom);
 const tileCount = z.int().min(1).max(tilesAcross);
 
-// These answer from public data in memory. Checking the account would cost a read for each keystroke.
 export const placeOperations = {
+  // A few lines of public data from memory. Checking the account would cost a read for each keystroke.
   geocodePlace: operation(
     'anyone',
     z.object({ query: line(0, LONGEST_PLACE_QUERY), near: position.nullish() }),
   ).returning<{ places: FoundPlace[] }>(),
 
-  'places.nearest': operation('anyone', position).returning<Place>(),
+  'places.nearest': operation('signedIn', position).returning<Place>(),
 
   'places.mapSheet': operation(
-    'anyone',
+    'signedIn',
     z.object({
       zoom: z.int().min(minZoom).max(maxZoom),
       left: firstTile,
@@ -39,7 +39,7 @@ export const placeOperations = {
   ).returning<MapSheet>(),
 
   // Hermes can neither list zones nor name currencies.
-  'places.zonesAndCurrencies': operation('anyone', z.object({})).returning<
+  'places.zonesAndCurrencies': operation('signedIn', z.object({})).returning<
     Record<'timeZone' | 'currency', { code: string; name: string }[]>
   >(),
 };

@@ -10,12 +10,13 @@ import { cutShores, signedArea } from './cutShores';
 vi.mock('node:zlib', { spy: true });
 
 const server = createTestServer();
+const user = await server.addUser();
 const search = async (query, near) =>
   (await server.call(null, 'geocodePlace', { query, near })).places;
 
 it('loads the place data for a search, once, and for nothing else', async () => {
   const { channelId } = await server.addChannel();
-  await server.call(await server.addUser(), 'members.join', { channelId });
+  await server.call(user, 'members.join', { channelId });
   await server.sweep();
   expect(gunzipSync).not.toHaveBeenCalled();
 
@@ -90,7 +91,7 @@ describe('searching for a place', () => {
 });
 
 it('names the place nearest to a spot, across the date line too', async () => {
-  const nearest = (lat, lng) => server.call(null, 'places.nearest', { lat, lng });
+  const nearest = (lat, lng) => server.call(user, 'places.nearest', { lat, lng });
   expect(await nearest(40.728, -73.986)).toMatchObject({ name: 'East Village', currency: 'USD' });
   expect(await nearest(-16.6, -179.99)).toMatchObject({
     timeZone: 'Pacific/Fiji',
@@ -99,7 +100,7 @@ it('names the place nearest to a spot, across the date line too', async () => {
 });
 
 it('offers only zones and currencies that a channel can have', async () => {
-  const { timeZone, currency } = await server.call(null, 'places.zonesAndCurrencies');
+  const { timeZone, currency } = await server.call(user, 'places.zonesAndCurrencies');
   expect(timeZone).toContainEqual({ code: 'America/New_York', name: 'Eastern Time' });
   expect(currency).toContainEqual({ code: 'EUR', name: 'Euro' });
   expect(timeZone.filter(({ code }) => !isTimeZone(code))).toEqual([]);
@@ -111,7 +112,7 @@ describe('a sheet of our own map', () => {
     const [x, y] = project({ lat, lng }, zoom);
     const [left, top] = [Math.floor(x / TILE) - 1, Math.floor(y / TILE) - 1];
     const frame = { zoom, left, top, columns: 3, rows: 3 };
-    const sheet = await server.call(null, 'places.mapSheet', frame);
+    const sheet = await server.call(user, 'places.mapSheet', frame);
     return { ...sheet, spot: [x - left * TILE, y - top * TILE] };
   }
 
@@ -141,7 +142,7 @@ describe('a sheet of our own map', () => {
 
   it('is refused when larger than any screen', async () => {
     const frame = { zoom: 7, left: 0, top: 0, columns: 128, rows: 128 };
-    await expect(server.call(null, 'places.mapSheet', frame)).rejects.toMatchObject(
+    await expect(server.call(user, 'places.mapSheet', frame)).rejects.toMatchObject(
       refusal('invalidInput'),
     );
   });

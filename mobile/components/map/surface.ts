@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Camera } from './camera';
 
 /** A marker is centred on its position, in a square target of this size. */
-export const MARKER_SIZE = 56;
+export const MARKER_SIZE = 48;
 
 export type MapMarker = {
   id: string;

@@ -31,7 +31,14 @@ export function ExploreScreen() {
   return (
     <Screen root title={t('explore.title')} scroll={false} width="wide">
       <View className="flex-row items-center gap-2 px-4 pb-1">
-        <SearchField {...search.field} label={t('explore.search')} className="flex-1" />
+        <SearchField
+          {...search.field}
+          label={t('explore.search')}
+          placeholder={
+            origin?.name ? t('explore.where.near', { name: origin.name }) : t('explore.search')
+          }
+          className="flex-1"
+        />
         {origin && !isWide && (
           <Segmented<typeof view>
             iconOnly

@@ -32,9 +32,9 @@ const YOU_ARE_HERE = (
 );
 
 /** Close enough to tell the first shops apart, or the whole circle when it is empty. */
-function firstView({ center, radiusKm }: Circle, shops: NearbyChannel[]): Circle {
-  const distances = shops.slice(0, FIRST_VIEW.shops).map((shop) => shop.distanceKm);
-  const furthest = shops.length > 0 ? Math.max(...distances) : radiusKm;
+function firstView({ center, radiusKm }: Circle, shops: NearbyChannel[] | undefined): Circle {
+  const distances = shops?.slice(0, FIRST_VIEW.shops).map((shop) => shop.distanceKm) ?? [0];
+  const furthest = distances.length > 0 ? Math.max(...distances) : radiusKm;
   return { center, radiusKm: clamp(furthest, FIRST_VIEW.smallestKm, radiusKm) * FIRST_VIEW.margin };
 }
 
@@ -43,7 +43,7 @@ type Props = { shops: NearbyShops['data']; reach: Circle; looking: Looking; clas
 /** The shops that a search found, on a map that can be moved to search elsewhere. */
 export function ShopMap({ shops, reach, looking, className }: Props) {
   const { t } = useTranslation();
-  const all = shops ? [...shops.offers, ...shops.quiet] : [];
+  const all = shops && [...shops.offers, ...shops.quiet];
   const [sameSpot, setSameSpot] = useState<NearbyChannel[]>([]);
   // A view that the person chose holds until the search changes.
   const [moved, setMoved] = useState<{ to: Circle; during: Circle }>();
@@ -65,7 +65,7 @@ export function ShopMap({ shops, reach, looking, className }: Props) {
   }
 
   function markersFor(camera: Camera) {
-    const markers = groupShops(all, camera).map((group): MapMarker => {
+    const markers = groupShops(all ?? [], camera).map((group): MapMarker => {
       const [{ id, name, offers }, ...others] = group;
       const label =
         others.length > 0

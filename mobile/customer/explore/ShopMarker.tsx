@@ -7,7 +7,7 @@ import { shadows } from '@/lib/theme/tokens';
 import type { ShopGroup } from './groupShops';
 
 const COUNT =
-  'h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-surface px-[4px]';
+  'h-[20px] min-w-[20px] items-center justify-center rounded-full border-2 border-surface px-[3px]';
 
 type Props = { group: ShopGroup<Channel> };
 

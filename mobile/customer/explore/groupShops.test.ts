@@ -24,7 +24,7 @@ it('shows every shop once, and no marker over another', () => {
       const gaps = spots.flatMap(([x, y], index) =>
         spots.slice(0, index).map((other) => Math.hypot(x - other[0], y - other[1])),
       );
-      expect(Math.min(...gaps)).toBeGreaterThanOrEqual(38);
+      expect(Math.min(...gaps)).toBeGreaterThanOrEqual(42);
     }),
     { seed: 2027 },
   );

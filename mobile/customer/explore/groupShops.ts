@@ -2,7 +2,7 @@ import type { Point, Position } from '@pipfold/domain/places/geo';
 import { toScreen, type Camera } from '@/components/map/camera';
 
 // In pixels. Markers that are closer both across and down would cover each other.
-const APART = 38;
+const APART = 42;
 
 /** Shops that share one marker. It stands where the first of them does. */
 export type ShopGroup<Shop> = [first: Shop, ...others: Shop[]];

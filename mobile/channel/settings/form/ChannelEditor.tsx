@@ -11,6 +11,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { errorText } from '@/lib/api/errorText';
+import { useIsUploading } from '@/lib/media/useImageUpload';
 import { SampleCard } from '../SampleCard';
 import { CategoryField } from './CategoryField';
 import { PlaceFields } from './PlaceFields';
@@ -31,6 +32,7 @@ type Props = {
 export function ChannelEditor(props: Props) {
   const { title, form, logoUrl, submitLabel, onSubmit, saving, children } = props;
   const { t } = useTranslation();
+  const isUploading = useIsUploading();
   const { control } = form;
   const { name, theme = 'berry', category = 'other' } = useWatch({ control });
   const shop: Brand = { name: name?.trim() || t('channel.form.unnamed'), theme, category, logoUrl };
@@ -45,6 +47,7 @@ export function ChannelEditor(props: Props) {
           <Button
             label={submitLabel}
             loading={saving.isPending}
+            disabled={isUploading}
             onPress={form.handleSubmit((values) => onSubmit(values))}
           />
         </View>
