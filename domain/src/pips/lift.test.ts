@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { effectOf, heldBackCountOf, rateDifferenceOf } from './lift';
 
@@ -8,16 +7,18 @@ const trialOf = ([visited, size], [heldBackVisited, heldBackSize]) => ({
   heldBack: { visited: heldBackVisited, size: heldBackSize },
 });
 
-/** A group in which each person visits with chance `rate`, drawn from a hash of `seed`. */
-function simulate(seed, size, rate) {
-  const draws = createHash('shake128', { outputLength: 4 * size })
-    .update(seed)
-    .digest();
-  let visited = 0;
-  for (let person = 0; person < size; person++) {
-    if (draws.readUInt32BE(4 * person) / 2 ** 32 < rate) visited += 1;
-  }
-  return { size, visited };
+/** Draws groups in which each person visits with chance `rate`, by the Park–Miller generator. */
+function groupsFrom(seed) {
+  const modulus = 2 ** 31 - 1;
+  let state = seed;
+  return (size, rate) => {
+    let visited = 0;
+    for (let person = 0; person < size; person++) {
+      state = (state * 48_271) % modulus;
+      if (state / modulus < rate) visited += 1;
+    }
+    return { size, visited };
+  };
 }
 
 describe('Newcombe’s interval', () => {
@@ -43,12 +44,12 @@ describe('Newcombe’s interval', () => {
     const runs = 2000;
     const people = 1000;
     const heldBack = heldBackCountOf(people);
+    const drawGroup = groupsFrom(1);
     let held = 0;
     for (let run = 0; run < runs; run++) {
-      const seed = [base, effect, run].join();
       const { low, high } = rateDifferenceOf({
-        sent: simulate(`sent ${seed}`, people - heldBack, base + effect),
-        heldBack: simulate(`held back ${seed}`, heldBack, base),
+        sent: drawGroup(people - heldBack, base + effect),
+        heldBack: drawGroup(heldBack, base),
       });
       if (low <= effect && effect <= high) held += 1;
     }

@@ -41,4 +41,6 @@ export interface KindUi<Kind extends CampaignKind> {
   ReviewExtras?: ComponentType<{ campaignId: string; draft: Drafts[Kind] }>;
   /** More for the page of a published campaign. */
   Extras?: ComponentType<{ campaign: PublishedCampaign<Kind> }>;
+  /** Comes last on that page, under Manage. */
+  ManageExtras?: ComponentType<{ campaign: PublishedCampaign<Kind> }>;
 }

@@ -1,12 +1,11 @@
-import { audienceSchema } from '@pipfold/domain/audiences/schema';
 import { isOfKind, type CampaignKind } from '@pipfold/domain/campaigns/model';
-import { attempt } from 'es-toolkit';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
+import { audienceOfParam } from '@/channel/audiences/audienceParam';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -17,10 +16,13 @@ import type { KindUi } from '../kindUi';
 import { useCampaignAtOpening } from '../queries';
 import { DraftEditor } from './DraftEditor';
 
-function readParams({ id, audience = '"all"' }: EditorParams) {
+function readParams({ id, audience }: EditorParams) {
   const namedId = z.uuid().safeParse(id).data;
-  const [, parsed] = attempt(() => audienceSchema.parse(JSON.parse(audience)));
-  return { namedId, campaignId: namedId ?? uuid.v4(), audience: parsed };
+  return {
+    namedId,
+    campaignId: namedId ?? uuid.v4(),
+    audience: audience === undefined ? ('all' as const) : audienceOfParam(audience),
+  };
 }
 
 type Props<Kind extends CampaignKind> = { ui: KindUi<Kind> };

@@ -44,9 +44,7 @@ export function DeleteDraftButton({ campaignId, autosave }: Props) {
         destructive
         loading={remove.isPending}
         error={remove.error ? errorText(remove.error) : undefined}
-        onConfirm={() =>
-          void autosave.suspend().then(() => remove.mutate({ channelId, campaignId }))
-        }
+        onConfirm={() => autosave.suspendFor(() => remove.mutate({ channelId, campaignId }))}
       />
     </>
   );

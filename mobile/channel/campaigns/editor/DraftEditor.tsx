@@ -3,7 +3,6 @@ import type { CampaignWithDraft } from '@pipfold/domain/campaigns/operations';
 import { useState } from 'react';
 import { useWatch, type DefaultValues, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { EditorLayout } from '@/components/ui/EditorLayout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +13,7 @@ import { useZodForm } from '@/lib/forms/useZodForm';
 import { useOffice } from '@/lib/session/useOffice';
 import type { KindUi } from '../kindUi';
 import { DeleteDraftButton } from './DeleteDraftButton';
+import { EditorFooter } from './EditorFooter';
 import { PublishProblem } from './PublishProblem';
 import { ReviewStep } from './ReviewStep';
 import { useAutosave } from './useAutosave';
@@ -68,32 +68,11 @@ export function DraftEditor<Kind extends CampaignKind>({
         autosave.isStored && <DeleteDraftButton campaignId={campaignId} autosave={autosave} />
       }
       footer={
-        <>
-          {position > 0 && (
-            <Button
-              label={t('campaigns.editor.previous')}
-              variant="secondary"
-              disabled={publishing.isPending}
-              onPress={() => goTo(position - 1)}
-            />
-          )}
-          {step ? (
-            <Button
-              key="next"
-              label={t('common.next')}
-              className="flex-1"
-              onPress={() => void goOn()}
-            />
-          ) : (
-            <Button
-              label={t(`campaigns.editor.${publishing.status === 'live' ? 'publish' : 'schedule'}`)}
-              className="flex-1"
-              disabled={!publishing.review.isSuccess}
-              loading={publishing.isPending}
-              onPress={publishing.start}
-            />
-          )}
-        </>
+        <EditorFooter
+          publishing={publishing}
+          onPrevious={position > 0 ? () => goTo(position - 1) : undefined}
+          onNext={step && (() => void goOn())}
+        />
       }
     >
       <UnsavedGuard when={autosave.state === 'failed'} />

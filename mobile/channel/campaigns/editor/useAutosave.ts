@@ -75,10 +75,11 @@ export function useAutosave(campaign: CampaignWithDraft, wasStored: boolean) {
     isStored: saved.isStored,
     error: hasFailed ? save.error : null,
     retry: saveNow,
-    /** Stops saving, so that no late save can land after a Publish or a delete. */
-    async suspend() {
+    /** Stops saving and then does `last`, once. No late save can land after a Publish or a delete. */
+    suspendFor(last: () => void) {
+      if (suspended.current) return;
       suspended.current = true;
-      await inFlight.current;
+      void Promise.resolve(inFlight.current).then(last);
     },
     resume() {
       suspended.current = false;

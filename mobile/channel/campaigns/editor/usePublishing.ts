@@ -22,17 +22,20 @@ export function usePublishing(campaign: CampaignWithDraft, inReview: boolean, au
     onSuccess() {
       haptic('success');
       toast(t(`campaigns.editor.${status}`), { tone: 'success' });
-      leaveEditor(then === 'back' ? undefined : campaignPageHref(campaign.campaignId));
     },
   });
+  // Given to `mutate`, so that it is dropped if the owner has left in the meantime.
+  const leave = () =>
+    leaveEditor(then === 'back' ? undefined : campaignPageHref(campaign.campaignId));
 
   return {
     review,
     status,
+    canStart: review.isSuccess && review.isFetchedAfterMount,
     error: publish.error,
     isPending: publish.isPending,
     forgetError: publish.reset,
-    start: () => void autosave.suspend().then(() => publish.mutate(campaign)),
+    start: () => autosave.suspendFor(() => publish.mutate(campaign, { onSuccess: leave })),
   };
 }
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Copy from 'lucide-react-native/icons/copy';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -18,10 +18,10 @@ import { useNow } from '@/lib/data/useNow';
 import { editorHref } from '../hrefs';
 import { ExtendRow } from './ExtendRow';
 
-type Props = { campaign: Campaign };
+type Props = { campaign: Campaign; children: ReactNode };
 
 /** The steps of the life cycle that are open to a published campaign. */
-export function CampaignActions({ campaign }: Props) {
+export function CampaignActions({ campaign, children }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const { id, channelId, kind, title, endsAt } = campaign;
@@ -76,6 +76,7 @@ export function CampaignActions({ campaign }: Props) {
           />
         )}
       </RowGroup>
+      {children}
       <ConfirmSheet
         open={askingToEnd}
         onClose={() => setAskingToEnd(false)}

@@ -54,7 +54,9 @@ export function CampaignOverview<Kind extends CampaignKind>({ campaign }: Props<
       <Section title={t('campaigns.page.details')}>
         <CampaignFacts facts={facts} />
       </Section>
-      <CampaignActions campaign={campaign} />
+      <CampaignActions campaign={campaign}>
+        {ui.ManageExtras && <ui.ManageExtras campaign={campaign} />}
+      </CampaignActions>
     </>
   );
 

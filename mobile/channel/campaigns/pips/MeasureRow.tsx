@@ -19,7 +19,7 @@ export function MeasureRow({ form: { control, setValue } }: StepProps<'pip'>) {
 
   function whyNot() {
     if (isPublic) return t('refusals.publicCannotBeMeasured');
-    return size < limit ? t('refusals.audienceTooSmallToMeasure', { limit }) : null;
+    return size < limit ? t('pips.editor.measureNeeds', { limit }) : null;
   }
 
   const obstacle = whyNot();

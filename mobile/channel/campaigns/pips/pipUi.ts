@@ -1,7 +1,9 @@
 import { blankPip, pipForm } from '@pipfold/domain/pips/draft';
 import { isRefusal } from '@pipfold/domain/refusals';
 import { t } from 'i18next';
+import ImageIcon from 'lucide-react-native/icons/image';
 import { categoryIcons } from '@/components/categoryIcons';
+import { kindIcons } from '../kindIcons';
 import type { KindUi } from '../kindUi';
 import { couponFixFor } from './couponFixFor';
 import { DeliveryStep } from './DeliveryStep';
@@ -9,6 +11,8 @@ import { MessageStep } from './MessageStep';
 import { PipPreview } from './PipPreview';
 import { PipDelivery } from './results/PipDelivery';
 import { SendTestButton } from './SendTestButton';
+
+const attachedOrNone = (part: string | null) => t(part ? 'pips.facts.attached' : 'pips.facts.none');
 
 export const pipUi: KindUi<'pip'> = {
   kind: 'pip',
@@ -23,7 +27,9 @@ export const pipUi: KindUi<'pip'> = {
     },
   ],
   Preview: PipPreview,
-  facts: ({ category }) => [
+  facts: ({ imageUrl, couponId, category }) => [
+    { icon: ImageIcon, label: t('pips.editor.image'), value: attachedOrNone(imageUrl) },
+    { icon: kindIcons.coupon, label: t('pips.coupon.label'), value: attachedOrNone(couponId) },
     {
       icon: categoryIcons[category],
       label: t('pips.editor.category'),
