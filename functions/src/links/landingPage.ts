@@ -31,7 +31,9 @@ const card = (channel: Channel, imageUrl?: string | null) => html`
   <div class="card">
     <div class="shop">
       ${logoHtml(channel)}
-      <p><strong dir="auto">${channel.name}</strong><small>${channel.area}</small></p>
+      <p>
+        <strong dir="auto">${channel.name}</strong><small>${channel.address || channel.area}</small>
+      </p>
     </div>
     ${imageUrl ? html`<img class="picture" src="${imageUrl}" alt="" />` : STAMPS}
   </div>

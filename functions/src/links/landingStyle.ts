@@ -31,8 +31,8 @@ h1 { font-size: 1.75rem; font-weight: 600; line-height: 1.2; letter-spacing: -0.
   content: ''; position: absolute; top: 0; right: 0; width: 32px; height: 32px;
   border-bottom-left-radius: 10px; background: #fff7; box-shadow: -2px 2px 2px #0002;
 }
-.shop { display: flex; gap: 12px; align-items: center; padding-right: 24px }
-.shop strong { display: block; font-size: 1.25rem; font-weight: 600; line-height: 1.3 }
+.shop { display: flex; gap: 12px; align-items: center; padding-right: 24px; line-height: 1.25 }
+.shop strong { display: block; font-size: 1.25rem; font-weight: 600 }
 .logo {
   display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 14px;
   object-fit: cover; background: #fff; font-size: 22px; font-weight: 600;

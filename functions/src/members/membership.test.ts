@@ -98,6 +98,15 @@ describe('leaving', () => {
     expect(searchKeys).not.toContain('old');
   });
 
+  it('cannot be undone more than twenty times in a day', async () => {
+    const user = await server.addMember(shop.channel);
+    const goAndReturn = () => leave(user).then(() => join(user));
+    for (let round = 0; round < 20; round++) await goAndReturn();
+
+    await expect(goAndReturn()).rejects.toMatchObject(refusal('tooManyRequests'));
+    expect((await half('members', user)).status).toBe('left');
+  });
+
   it('works at a suspended channel', async () => {
     const user = await server.addMember(shop.channel);
     await setStatus('suspended');

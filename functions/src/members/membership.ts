@@ -4,13 +4,18 @@ import { memberNumberId, seatId } from '@pipfold/domain/ids';
 import { cardOf, type Member, type MembershipCore } from '@pipfold/domain/members/model';
 import { searchKeysOf } from '@pipfold/domain/members/search';
 import { refuse } from '@pipfold/domain/refusals';
+import { DAY } from '@pipfold/domain/time';
 import { pick } from 'es-toolkit';
 import { randomInt } from 'node:crypto';
 import { record } from '../activity/recorder';
 import { markDue } from '../automations/markDue';
+import { spend, type RateLimit } from '../core/rateLimit';
 import type { Work } from '../core/work';
 
 const SHARED_FIELDS = ['tier', 'points', 'lastVisitAt', 'status'] as const;
+
+// Keeps one person from flooding a channel's log and figures. Leaving is never limited.
+const REJOINS: RateLimit = { name: 'rejoin', times: 20, per: DAY };
 
 type MemberChanges = Partial<
   Pick<Member, (typeof SHARED_FIELDS)[number] | 'displayName' | 'tags' | 'note'>
@@ -69,6 +74,7 @@ export async function enrol(work: Work, channel: Channel, user: User, cashierId?
   const existing = await work.get(work.db.members.doc(seatId(channel.id, user.id)));
   if (existing?.status === 'active') return existing;
   if (!user.displayName) refuse('nameRequired');
+  if (existing) await spend(work, REJOINS, existing.id);
 
   record(work, channel, { userId: user.id, cashierId }, { kind: 'joined' });
   markDue(work, channel.id, user.id);

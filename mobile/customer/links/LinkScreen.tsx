@@ -32,11 +32,13 @@ export function LinkScreen() {
   const { token } = useLocalSearchParams<{ token: string }>();
   const resolved = useOperationQuery('links.resolve', { token });
   const { error } = resolved;
-  const isDead = isRefusal(error, 'linkInvalid') || isRefusal(error, 'inviteExpired');
+  // Accepting a staff invite uses its link up, which must not turn this screen into a refusal.
+  const isDead =
+    !resolved.data && (isRefusal(error, 'linkInvalid') || isRefusal(error, 'inviteExpired'));
 
   return (
     <Screen title={t(resolved.data?.link.kind === 'staff' ? 'links.staffTitle' : 'links.title')}>
-      {isDead && !resolved.data ? (
+      {isDead ? (
         <EmptyState
           icon={Unlink}
           title={t('links.dead')}

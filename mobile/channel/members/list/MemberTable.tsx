@@ -14,11 +14,11 @@ import { TagBadges } from './TagBadges';
 
 const COLUMNS = {
   member: 'flex-[3]',
-  tags: 'flex-[3] max-lg:hidden',
+  tags: 'hidden flex-[3] lg:flex',
   tier: 'w-20',
   points: 'w-16 pe-3 text-right',
   lastVisit: 'w-[12%] min-w-24',
-  joined: 'w-24 max-xl:hidden',
+  joined: 'hidden w-24 xl:flex',
 };
 
 const NAMES = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];

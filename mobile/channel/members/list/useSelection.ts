@@ -16,7 +16,7 @@ export function useSelection() {
     const limit = MEMBER_LIMITS.selected;
     const next = isSelected ? unionBy(members, some, idOf) : differenceBy(members, some, idOf);
     if (next.length > limit) toast(t('members.select.limit', { limit }));
-    setSelected(next.slice(0, limit));
+    setSelected(next.length > 0 ? next.slice(0, limit) : null);
   }
 
   return {
