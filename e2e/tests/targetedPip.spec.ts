@@ -28,6 +28,8 @@ test(
     await button(office, 'See who got it').click();
     await expect(office.getByRole('button', { name: /No\. \d{6}/ })).toHaveCount(2);
     await expect(office.getByRole('button', { name: `Ana No. ${vips[0].memberNo}` })).toBeVisible();
+    await office.getByRole('searchbox').fill('Cy');
+    await expect(office.getByText('No such member got this pip')).toBeVisible();
 
     await expect
       .poll(async () => (await desk.pushes()).map(({ userId }) => userId).sort())

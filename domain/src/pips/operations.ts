@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { campaignKey } from '../campaigns/draft';
 import { id } from '../fields';
-import type { Member } from '../members/model';
+import type { Member, MemberCursor } from '../members/model';
+import { memberOperations } from '../members/operations';
 import { operation } from '../operation';
 import { pipDraft } from './draft';
 import type { Trial } from './lift';
 
 export type Recipient = Pick<Member, 'userId' | 'displayName' | 'memberNo' | 'status'>;
+
+const { search, after } = memberOperations['members.list'].input.shape;
 
 export const pipOperations = {
   /** Saves the draft and puts it in the owner's own Inbox. */
@@ -14,9 +17,9 @@ export const pipOperations = {
     pushed: boolean;
   }>(),
   'pips.view': operation('signedIn', z.object({ pipId: id })),
-  'pips.recipients': operation('owner', campaignKey.extend({ after: id.optional() })).returning<{
+  'pips.recipients': operation('owner', campaignKey.extend({ search, after })).returning<{
     recipients: Recipient[];
-    next: string | null;
+    next: MemberCursor | null;
   }>(),
   /** Null for a pip that is not measured or has not gone out. */
   'pips.trial': operation('owner', campaignKey).returning<Trial | null>(),

@@ -1,5 +1,7 @@
 import { sumTotals } from '@pipfold/domain/activity/totals';
 import { DAY, MINUTE } from '@pipfold/domain/time';
+import { chunk } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   addCrowd,
@@ -12,7 +14,7 @@ import {
 } from '../../test/campaigns';
 import { createTestServer } from '../../test/testServer';
 import { readAll } from '../core/database';
-import { RECIPIENTS_PER_PAGE } from './recipients';
+import { pageRef, RECIPIENTS_PER_PAGE } from './recipients';
 import { sendJob } from './sendJob';
 
 const CROWD = RECIPIENTS_PER_PAGE + 5;
@@ -107,6 +109,37 @@ describe.each([...COMMITS.entries()].map(([index, name]) => ({ index, name })))(
 );
 
 describe('a send', () => {
+  it('goes on from its cursor where it has more pages than one step takes', async () => {
+    const [job] = await readAll(server.db.jobs);
+    const { sendId } = job.params;
+    const pages = chunk(idsOf(crowd), 10);
+    await server.commit((work) => {
+      for (const [index, userIds] of pages.entries()) {
+        work.set(pageRef(work, sendId, index), { sendId, userIds, state: 'waiting' });
+      }
+      work.update(work.db.jobs.doc(job.id), { 'params.pages': pages.length });
+    });
+
+    breakCommit(22, fail);
+    await server.runJobs();
+    expect(await readAll(server.db.jobs)).toMatchObject([{ cursor: '20' }]);
+    await resumeTwiceAtOnce();
+    await expectSentExactlyOnce();
+  });
+
+  it('goes out once where Publish broke after freezing and was tried again', async () => {
+    await onCampaign(server, shop, 'campaigns.end', id);
+    id = randomUUID();
+    const publish = () =>
+      onCampaign(server, shop, 'campaigns.publish', id, { kind: 'pip', draft: draftPip(server) });
+
+    breakCommit(1, fail);
+    await expect(publish()).rejects.toThrow('The connection broke.');
+    await publish();
+    await server.runJobs();
+    await expectSentExactlyOnce();
+  });
+
   it('repeats nothing when two workers are on the same pages at the same time', async () => {
     const [{ params }] = await readAll(server.db.jobs);
     const context = await server.context();

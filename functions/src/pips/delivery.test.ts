@@ -137,6 +137,16 @@ describe('a test to myself', () => {
 });
 
 describe('who got a pip', () => {
+  it('can be searched, and a namesake who did not get it is not found', async () => {
+    const vip = { member: { tags: ['vip'] } };
+    const people = [{ displayName: 'Zoë Park', ...vip }, { displayName: 'Zoe Hill' }, vip];
+    await Promise.all(people.map(addMember));
+    const id = await publishPip(server, shop, { audience: vip.member });
+
+    const { recipients } = await onCampaign(server, shop, 'pips.recipients', id, { search: 'zoe' });
+    expect(recipients).toMatchObject([{ displayName: 'Zoë Park' }]);
+  });
+
   it('is listed a page at a time, by name and number and nothing more private', async () => {
     const crowd = await addCrowd(server, shop.channel, 52);
     const id = await publishPip(server, shop);

@@ -1,34 +1,52 @@
-import { seatId } from '@pipfold/domain/ids';
+import { heldId, seatId } from '@pipfold/domain/ids';
+import type { ParsedInputOf } from '@pipfold/domain/operations';
 import { compact, pick } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
 import { readOwn } from '../campaigns/ownCampaign';
-import type { Handler } from '../core/handler';
+import type { ChannelCall, Handler } from '../core/handler';
 import { transactWithoutLocks } from '../core/transact';
+import type { Work } from '../core/work';
+import { listMembers } from '../members/listMembers';
 
 const PAGE_SIZE = 50;
+
+type Request = ParsedInputOf<'pips.recipients'>;
+
+async function browse(work: Work, { channelId, campaignId, after }: Request) {
+  const delivered = work.db.notifications
+    .where('kind', '==', 'pip')
+    .where('refId', '==', campaignId)
+    .orderBy(FieldPath.documentId())
+    .limit(PAGE_SIZE);
+  const items = await work.query(after ? delivered.startAfter(after.id) : delivered);
+  const members = await work.getAll(
+    items.map(({ userId }) => work.db.members.doc(seatId(channelId, userId))),
+  );
+  const last = items[PAGE_SIZE - 1];
+  return { members: compact(members), next: last ? { values: [], id: last.id } : null };
+}
+
+async function lookUp(call: ChannelCall, work: Work, { campaignId, ...request }: Request) {
+  const { members, next } = await listMembers(call, { ...request, audience: 'all' });
+  const items = await work.getAll(
+    members.map(({ userId }) => work.db.notifications.doc(heldId(userId, campaignId))),
+  );
+  return { members: members.filter((_, index) => items[index]), next };
+}
 
 /**
  * Who has the pip in their Inbox. Why one of them got no push is their own business, and an
  * automatic pip, which has no campaign, is refused.
  */
-export const listRecipients: Handler<'pips.recipients'> = async (call, { campaignId, after }) => {
-  const { channelId } = await readOwn(call, campaignId);
-  const delivered = call.db.notifications
-    .where('kind', '==', 'pip')
-    .where('refId', '==', campaignId)
-    .orderBy(FieldPath.documentId())
-    .limit(PAGE_SIZE);
-
-  return transactWithoutLocks(call, async (work) => {
-    const items = await work.query(after ? delivered.startAfter(after) : delivered);
-    const members = await work.getAll(
-      items.map(({ userId }) => work.db.members.doc(seatId(channelId, userId))),
-    );
-    return {
-      recipients: compact(members).map((member) =>
-        pick(member, ['userId', 'displayName', 'memberNo', 'status']),
-      ),
-      next: items[PAGE_SIZE - 1]?.id ?? null,
-    };
-  });
+export const listRecipients: Handler<'pips.recipients'> = async (call, request) => {
+  await readOwn(call, request.campaignId);
+  const { members, next } = await transactWithoutLocks(call, async (work) =>
+    request.search ? lookUp(call, work, request) : browse(work, request),
+  );
+  return {
+    recipients: members.map((member) =>
+      pick(member, ['userId', 'displayName', 'memberNo', 'status']),
+    ),
+    next,
+  };
 };

@@ -1,4 +1,5 @@
 import type { CampaignKind, CampaignStatus } from '@pipfold/domain/campaigns/model';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
@@ -8,15 +9,16 @@ import { PagedList } from '@/components/ui/PagedList';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { CampaignRow } from './CampaignRow';
 import { CampaignTableHead, CampaignTableRow } from './CampaignTableRow';
+import { newCampaignHref } from './hrefs';
 import { kindIcons } from './kindIcons';
 import { useCampaigns } from './queries';
 
 const FILTERS = [null, 'live', 'scheduled', 'draft', 'ended'] as const;
 
-type Props = { kind: CampaignKind; onCreate: () => void };
+type Props = { kind: CampaignKind };
 
 /** A channel's campaigns of one kind, latest first. */
-export function CampaignList({ kind, onCreate }: Props) {
+export function CampaignList({ kind }: Props) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [status, setStatus] = useState<CampaignStatus | null>(null);
@@ -45,7 +47,10 @@ export function CampaignList({ kind, onCreate }: Props) {
       icon={kindIcons[kind]}
       title={t(`campaigns.kind.${kind}.emptyTitle`)}
       message={t(`campaigns.kind.${kind}.emptyMessage`)}
-      action={{ label: t('campaigns.list.makeFirst'), onPress: onCreate }}
+      action={{
+        label: t('campaigns.list.makeFirst'),
+        onPress: () => router.push(newCampaignHref(kind)),
+      }}
     />
   ) : (
     <EmptyState

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { useIsWide } from '@/components/ui/useIsWide';
@@ -19,9 +18,14 @@ export function CampaignsScreen() {
   const isWide = useIsWide();
   const { show } = useLocalSearchParams<{ show?: string }>();
   const segment = SEGMENTS.find((each) => each === show) ?? 'pip';
-  const kind = segment === 'automatic' ? 'pip' : segment;
-  const create = () => router.push(newCampaignHref(kind));
-  const NewButton = isWide ? Button : IconButton;
+  const newButton = segment !== 'automatic' && (
+    <Button
+      icon={Plus}
+      label={t(`campaigns.kind.${segment}.new`)}
+      className={isWide ? undefined : 'flex-1'}
+      onPress={() => router.push(newCampaignHref(segment))}
+    />
+  );
 
   return (
     <Screen
@@ -29,16 +33,15 @@ export function CampaignsScreen() {
       title={t('campaigns.title')}
       width="wide"
       scroll={false}
-      actions={
-        <NewButton
-          icon={Plus}
-          label={t(`campaigns.kind.${kind}.new`)}
-          variant="primary"
-          onPress={create}
-        />
-      }
+      actions={isWide && newButton}
+      footer={!isWide && newButton}
     >
-      <View className="max-w-narrow px-4 pb-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="max-w-narrow shrink-0 grow-0"
+        contentContainerClassName="grow px-4 pb-2"
+      >
         <Segmented
           label={t('campaigns.show')}
           options={SEGMENTS.map((value) => ({
@@ -47,16 +50,17 @@ export function CampaignsScreen() {
               value === 'automatic' ? 'campaigns.automatic' : `campaigns.kind.${value}.list`,
             ),
           }))}
+          className="grow"
           value={segment}
           onChange={(chosen) => router.setParams({ show: chosen })}
         />
-      </View>
+      </ScrollView>
       {segment === 'automatic' ? (
         <ScrollView contentContainerClassName="px-4 pb-8 pt-3">
           <AutomationList />
         </ScrollView>
       ) : (
-        <CampaignList key={kind} kind={kind} onCreate={create} />
+        <CampaignList key={segment} kind={segment} />
       )}
     </Screen>
   );

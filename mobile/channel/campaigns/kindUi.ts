@@ -41,6 +41,6 @@ export interface KindUi<Kind extends CampaignKind> {
   ReviewExtras?: ComponentType<{ campaignId: string; draft: Drafts[Kind] }>;
   /** More for the page of a published campaign. */
   Extras?: ComponentType<{ campaign: PublishedCampaign<Kind> }>;
-  /** Comes last on that page, under Manage. */
+  /** Comes last on that page, for what is rare or drastic. */
   ManageExtras?: ComponentType<{ campaign: PublishedCampaign<Kind> }>;
 }

@@ -4,24 +4,25 @@ import { router } from 'expo-router';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Copy from 'lucide-react-native/icons/copy';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import uuid from 'react-native-uuid';
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
 import { errorText } from '@/lib/api/errorText';
 import { useOperation } from '@/lib/api/useOperation';
 import { useNow } from '@/lib/data/useNow';
 import { editorHref } from '../hrefs';
-import { ExtendRow } from './ExtendRow';
+import { ExtendButton } from './ExtendButton';
 
-type Props = { campaign: Campaign; children: ReactNode };
+const QUIET = { variant: 'secondary', size: 'sm' } as const;
+
+type Props = { campaign: Campaign };
 
 /** The steps of the life cycle that are open to a published campaign. */
-export function CampaignActions({ campaign, children }: Props) {
+export function CampaignActions({ campaign }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const { id, channelId, kind, title, endsAt } = campaign;
@@ -45,38 +46,37 @@ export function CampaignActions({ campaign, children }: Props) {
   const error = unschedule.error ?? duplicate.error;
 
   return (
-    <Section title={t('campaigns.page.manage')}>
-      {error && <Notice tone="danger" message={errorText(error)} />}
-      <RowGroup>
+    <View className="gap-3">
+      <View className="flex-row flex-wrap gap-2">
         {status === 'scheduled' && (
-          <ListRow
+          <Button
+            {...QUIET}
             icon={Undo}
-            title={t('campaigns.page.unschedule')}
-            subtitle={t('campaigns.page.unscheduleHint')}
-            disabled={unschedule.isPending}
+            label={t('campaigns.page.unschedule')}
+            loading={unschedule.isPending}
             onPress={() => unschedule.mutate(target)}
           />
         )}
         {endsAt !== null && canExtend(campaign, now) && (
-          <ExtendRow campaignId={id} endsAt={endsAt} />
+          <ExtendButton campaignId={id} endsAt={endsAt} />
         )}
-        <ListRow
+        <Button
+          {...QUIET}
           icon={Copy}
-          title={t('campaigns.page.duplicate')}
-          subtitle={t('campaigns.page.duplicateHint')}
-          disabled={duplicate.isPending}
+          label={t('campaigns.page.duplicate')}
+          loading={duplicate.isPending}
           onPress={() => duplicate.mutate({ ...target, copyId })}
         />
         {status === 'live' && (
-          <ListRow
+          <Button
+            {...QUIET}
             icon={CircleStop}
-            title={t('campaigns.page.end')}
-            tone="danger"
+            label={t('campaigns.page.end')}
             onPress={() => setAskingToEnd(true)}
           />
         )}
-      </RowGroup>
-      {children}
+      </View>
+      {error && <Notice tone="danger" message={errorText(error)} />}
       <ConfirmSheet
         open={askingToEnd}
         onClose={() => setAskingToEnd(false)}
@@ -89,6 +89,6 @@ export function CampaignActions({ campaign, children }: Props) {
         error={end.error ? errorText(end.error) : undefined}
         onConfirm={() => end.mutate(target)}
       />
-    </Section>
+    </View>
   );
 }

@@ -45,6 +45,7 @@ export function CampaignOverview<Kind extends CampaignKind>({ campaign }: Props<
   const preview = <ui.Preview draft={draft} />;
   const results = (
     <>
+      <CampaignActions campaign={campaign} />
       {ui.Extras && <ui.Extras campaign={campaign} />}
       {status !== 'scheduled' && <CampaignResults campaign={campaign} />}
     </>
@@ -54,9 +55,7 @@ export function CampaignOverview<Kind extends CampaignKind>({ campaign }: Props<
       <Section title={t('campaigns.page.details')}>
         <CampaignFacts facts={facts} />
       </Section>
-      <CampaignActions campaign={campaign}>
-        {ui.ManageExtras && <ui.ManageExtras campaign={campaign} />}
-      </CampaignActions>
+      {ui.ManageExtras && <ui.ManageExtras campaign={campaign} />}
     </>
   );
 

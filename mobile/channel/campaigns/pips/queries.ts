@@ -1,3 +1,4 @@
+import type { MemberCursor } from '@pipfold/domain/members/model';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { callOperation } from '@/lib/api/callOperation';
 import { queryKeys } from '@/lib/data/queryKeys';
@@ -25,12 +26,12 @@ export const useAttachableCoupons = () =>
     { live: true },
   );
 
-export function useRecipients(campaignId: string) {
-  const pip = { channelId: useOffice().channel.id, campaignId };
+export function useRecipients(campaignId: string, search: string) {
+  const request = { channelId: useOffice().channel.id, campaignId, search };
   return useInfiniteQuery({
-    queryKey: queryKeys.operationPages('pips.recipients', pip),
-    queryFn: ({ pageParam: after }) => callOperation('pips.recipients', { ...pip, after }),
-    initialPageParam: undefined as string | undefined,
+    queryKey: queryKeys.operationPages('pips.recipients', request),
+    queryFn: ({ pageParam: after }) => callOperation('pips.recipients', { ...request, after }),
+    initialPageParam: null as MemberCursor | null,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ recipients }) => recipients),
   });

@@ -1,11 +1,15 @@
+import { MEMBER_LIMITS } from '@pipfold/domain/members/model';
 import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { useDebounced } from '@/lib/useDebounced';
 import { useCampaign } from '../../queries';
 import { useRecipients } from '../queries';
 
@@ -14,13 +18,28 @@ export function RecipientsScreen() {
   const { t } = useTranslation();
   const { campaignId } = useLocalSearchParams<{ campaignId: string }>();
   const campaign = useCampaign(campaignId);
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim());
 
   return (
     <Screen title={t('pips.recipients.title')} subtitle={campaign.data?.title} scroll={false}>
       <PagedList
-        query={useRecipients(campaignId)}
+        query={useRecipients(campaignId, search)}
+        header={
+          <SearchField
+            label={t('pips.recipients.search')}
+            maxLength={MEMBER_LIMITS.searchLength}
+            value={typed}
+            onChange={setTyped}
+          />
+        }
         keyOf={({ userId }) => userId}
-        empty={<EmptyState icon={Users} title={t('pips.recipients.none')} />}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t(search ? 'pips.recipients.noMatch' : 'pips.recipients.none')}
+          />
+        }
         grouped
         renderItem={({ userId, displayName, memberNo, status }) => (
           <ListRow

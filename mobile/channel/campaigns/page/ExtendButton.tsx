@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { toast } from '@/components/ui/toast';
 import { errorText } from '@/lib/api/errorText';
@@ -17,7 +16,7 @@ const SUGGESTED_DAYS = 7;
 type Props = { campaignId: string; endsAt: Instant };
 
 /** Moves a campaign's end to a later day. */
-export function ExtendRow({ campaignId, endsAt }: Props) {
+export function ExtendButton({ campaignId, endsAt }: Props) {
   const { t } = useTranslation();
   const { id: channelId, timeZone } = useOffice().channel;
   const [open, setOpen] = useState(false);
@@ -39,10 +38,11 @@ export function ExtendRow({ campaignId, endsAt }: Props) {
 
   return (
     <>
-      <ListRow
+      <Button
         icon={CalendarPlus}
-        title={t('campaigns.page.extend')}
-        subtitle={t('campaigns.page.extendHint')}
+        label={t('campaigns.page.extend')}
+        variant="secondary"
+        size="sm"
         onPress={() => choose(addDays(lastDay, SUGGESTED_DAYS))}
       />
       <Sheet
