@@ -42,7 +42,7 @@ export interface Coupon extends CampaignContent, CouponWording, Validity {
   status: 'scheduled' | 'live' | 'ended';
   soldOut: boolean;
   withdrawn: boolean;
-  /** Set on an automatic pip's coupon. It has no end of its own: each copy lasts `lastsDays`. */
+  /** Set on an automatic pip's coupon. Its dates bound collecting only: a copy lasts `lastsDays`. */
   automation: { kind: AutomationKind; lastsDays: number } | null;
 }
 

@@ -144,6 +144,21 @@ describe('an automatic pip’s coupon', () => {
     expect(await tryCollect()).not.toBe(instanceId);
   });
 
+  it('can be collected for its days after the pip is switched off, and again once it is on', async () => {
+    const { couponId } = await save('welcome', { coupon: GIFT });
+    const [prompt, slow] = [await addMember(), await addMember()];
+    await server.sweep();
+    await save('welcome', { coupon: GIFT, enabled: false });
+    server.advance(GIFT.lastsDays * DAY - MINUTE);
+    const instanceId = await collect(server, prompt, couponId);
+    server.advance(MINUTE);
+    await expect(collect(server, slow, couponId)).rejects.toMatchObject(refusal('campaignEnded'));
+    await redeemCopy(server, shop, prompt, instanceId);
+
+    await save('welcome', { coupon: GIFT });
+    await collect(server, slow, couponId);
+  });
+
   it('stays as it was sent after an edit, and every wording counts in one funnel', async () => {
     const member = await addMember();
     for (const percent of ['20', '20', '5']) {

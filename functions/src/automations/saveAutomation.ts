@@ -14,6 +14,7 @@ import { randomId } from '../core/random';
 import { spend, type RateLimit } from '../core/rateLimit';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
+import { createLink } from '../links/createLink';
 import { fillDueListJob } from './dueList';
 
 // Switching a pip on reads every member.
@@ -40,6 +41,8 @@ function createContent(work: Work, channel: Channel, kind: AutomationKind, form:
     couponId,
     automation: kind,
   });
+  // The owner can read links, so one that appeared with the first share would show a delivery.
+  createLink(work, channel.id, { kind: 'pip', pipId });
   if (form.coupon && couponId) {
     work.create(db.coupons.doc(couponId), {
       ...shared,
@@ -61,6 +64,14 @@ function createContent(work: Work, channel: Channel, kind: AutomationKind, form:
 const saysTheSame = ({ form: saved }: Automation, form: AutomationForm) =>
   isEqual(omit(saved, ['inactiveDays']), omit(form, ['inactiveDays']));
 
+/** A coupon that stops going out can be collected for as many more days as a copy would last. */
+function setCouponEnd(work: Work, { couponId, form, enabledAt }: Automation, goesOut: boolean) {
+  const wentOut = enabledAt !== null;
+  if (!couponId || !form.coupon || wentOut === goesOut) return;
+  const validTo = goesOut ? NO_END : work.now + form.coupon.lastsDays * DAY;
+  work.update(work.db.coupons.doc(couponId), { validTo });
+}
+
 export const saveAutomation: Handler<'automations.save'> = (call, { kind, enabled, form }) =>
   transact(call, async (work) => {
     const { channel, now } = call;
@@ -77,6 +88,7 @@ export const saveAutomation: Handler<'automations.save'> = (call, { kind, enable
     const onSince = saved?.enabledAt ?? null;
     const enabledAt = enabled ? (onSince ?? now) : null;
     work.set(ref, { id, channelId: channel.id, kind, enabledAt, form, currency, pipId, couponId });
+    if (saved) setCouponEnd(work, saved, enabled && saved.pipId === pipId);
 
     const movesDates = onSince === null || saved?.form.inactiveDays !== form.inactiveDays;
     if (enabled && movesDates && kind !== 'welcome') {
