@@ -1,6 +1,6 @@
 import { MOST_CHANNELS_OWNED } from '@pipfold/domain/channels/model';
 import { seatId } from '@pipfold/domain/ids';
-import { range, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { geohashForLocation } from 'geofire-common';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addCrowd, publishPip } from '../../test/campaigns';
@@ -77,7 +77,7 @@ describe('creating a channel', () => {
   });
 
   it('stops at the limit, even when two requests race for the last place', async () => {
-    for (const _ of range(MOST_CHANNELS_OWNED - 2)) await create();
+    for (let owned = 1; owned < MOST_CHANNELS_OWNED - 1; owned++) await create();
     const results = await Promise.allSettled([create(), create()]);
 
     expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['tooManyChannels']);

@@ -56,7 +56,9 @@ export function PinMap({ shop, value, onChange, onPlaced }: Props) {
         />
       </MapView>
       <Text variant="caption" tone="muted" aria-live="polite">
-        {t(movingFrom ? 'channel.form.pinMoving' : 'channel.form.pinAt', { ...value })}
+        {movingFrom
+          ? t('channel.form.pinMoving')
+          : t('channel.form.pinAt', { latitude: value.lat, longitude: value.lng })}
       </Text>
     </View>
   );
