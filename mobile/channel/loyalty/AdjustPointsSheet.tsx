@@ -16,13 +16,13 @@ import { errorText } from '@/lib/api/errorText';
 import { useOperation } from '@/lib/api/useOperation';
 import { useZodForm } from '@/lib/forms/useZodForm';
 
-type Props = { member: Member; onClose: () => void };
+type Props = { member: Member; open: boolean; onClose: () => void };
 
-/** Adds or deducts a member's points, with a reason that they will see. */
-export function AdjustPointsSheet({ member, onClose }: Props) {
+/** Adds or deducts a member's points, with a reason that they will see. Closing keeps what was typed. */
+export function AdjustPointsSheet({ member, open, onClose }: Props) {
   const { t } = useTranslation();
   const { channelId, userId } = member;
-  const { control, handleSubmit } = useZodForm(adjustmentForm, {
+  const { control, handleSubmit, reset } = useZodForm(adjustmentForm, {
     direction: 'add',
     points: 10,
     reason: '',
@@ -33,6 +33,7 @@ export function AdjustPointsSheet({ member, onClose }: Props) {
   const adjust = useOperation('counter.adjustPoints', {
     onSuccess() {
       onClose();
+      reset();
       toast(t('loyalty.adjust.done'));
     },
   });
@@ -40,7 +41,7 @@ export function AdjustPointsSheet({ member, onClose }: Props) {
 
   return (
     <Sheet
-      open
+      open={open}
       onClose={onClose}
       title={t('loyalty.adjust.title')}
       footer={

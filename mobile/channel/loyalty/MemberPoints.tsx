@@ -45,7 +45,7 @@ export function MemberPoints({ member }: Props) {
         )}
       </View>
       {next && goal ? <ProgressBar value={next.share} label={goal} /> : null}
-      {adjusting && <AdjustPointsSheet member={member} onClose={() => setAdjusting(false)} />}
+      <AdjustPointsSheet member={member} open={adjusting} onClose={() => setAdjusting(false)} />
     </Panel>
   );
 }

@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/lib/data/useNow';
 import { formatRelative } from '@/lib/format/dates';
 
+const LONGEST_LARGE_NAME = 16;
+
 type Props = { guest: Guest };
 
 /** Who is at the till. It is as tall as the verdict that replaces it, so no button moves. */
@@ -24,7 +26,10 @@ export function GuestHeader({ guest }: Props) {
     <View className="min-h-36 flex-row items-center gap-4 rounded-sheet border border-line bg-surface p-4">
       <Avatar name={guest.displayName} size={56} />
       <View className="flex-1 gap-1">
-        <Text variant="display" numberOfLines={2}>
+        <Text
+          variant={guest.displayName.length > LONGEST_LARGE_NAME ? 'title' : 'display'}
+          numberOfLines={2}
+        >
           {guest.displayName}
         </Text>
         <View className="flex-row flex-wrap items-center gap-2">

@@ -12,7 +12,7 @@ import { useOffice } from '@/lib/session/useOffice';
 import { NumberSheet } from './NumberSheet';
 import { RecentActions } from './RecentActions';
 import { Scanner } from './Scanner';
-import { guestAt, type RecentAction } from './till';
+import type { RecentAction } from './till';
 import { TillResult } from './TillResult';
 import { UndoSheet } from './UndoSheet';
 import { useTill } from './useTill';
@@ -26,10 +26,11 @@ export function ScanScreen() {
   const [typing, setTyping] = useState(false);
   const [undoing, setUndoing] = useState<RecentAction | null>(null);
 
-  const { scanned, outcome, recent } = till;
+  const { scanned, outcome, ofTurn, earlier } = till;
   const hasResult = Boolean(scanned ?? outcome);
   const showsCamera = isWide || !scanned;
-  const lastAction = recent.find(({ memberNo }) => memberNo === guestAt(till)?.memberNo);
+  const [lastAction] = ofTurn;
+  const recent = !scanned && <RecentActions actions={earlier} onUndo={setUndoing} />;
 
   const page = useRef<ScrollView>(null);
   useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [outcome, hasResult]);
@@ -76,7 +77,7 @@ export function ScanScreen() {
                 message={t('scan.ready.message')}
               />
             )}
-            {isWide && !scanned && <RecentActions actions={recent} onUndo={setUndoing} />}
+            {isWide && recent}
           </View>
           {/* Hidden rather than removed, so that the next customer does not wait for the camera. */}
           <View className={clsx('gap-3', isWide ? 'flex-1' : 'grow', !showsCamera && 'hidden')}>
@@ -87,7 +88,7 @@ export function ScanScreen() {
             />
           </View>
         </View>
-        {!isWide && !scanned && <RecentActions actions={recent} onUndo={setUndoing} />}
+        {!isWide && recent}
       </ScrollView>
       {typing && <NumberSheet onClose={() => setTyping(false)} onFound={greet} />}
       {undoing && (

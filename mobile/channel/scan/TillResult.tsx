@@ -10,8 +10,9 @@ type Props = { till: Till; busy: boolean; report: (event: TillEvent) => void };
 
 /** One customer's turn: the last verdict, and what can be done for them. */
 export function TillResult({ till, busy, report }: Props) {
-  const { scanned, outcome, redemptionId } = till;
+  const { scanned, outcome, ofTurn } = till;
   const guest = guestAt(till);
+  const redeemed = ofTurn.some(({ kind }) => kind === 'redeemed');
 
   return (
     <View className="gap-3">
@@ -22,7 +23,7 @@ export function TillResult({ till, busy, report }: Props) {
       )}
       {scanned?.kind === 'stranger' && <Stranger memberCode={scanned.memberCode} report={report} />}
       {scanned?.kind === 'coupon' && (
-        <CouponToRedeem coupon={scanned.coupon} redeemed={redemptionId !== null} report={report} />
+        <CouponToRedeem coupon={scanned.coupon} redeemed={redeemed} report={report} />
       )}
       {guest && (
         <GuestActions

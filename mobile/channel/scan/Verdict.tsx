@@ -28,8 +28,8 @@ export function Verdict({ outcome, guestName, busy }: Props) {
 
   return (
     <View className={clsx('min-h-36 justify-center gap-3 rounded-sheet p-4', TONES[tone].solid)}>
-      <View role="alert" className="flex-row items-center gap-3">
-        <Icon icon={ICONS[tone]} size={48} tone="on-accent" />
+      <View role="alert" className="flex-row items-center gap-2.5">
+        <Icon icon={ICONS[tone]} size={38} tone="on-accent" />
         <View className="flex-1 gap-0.5">
           {guestName ? (
             <Text variant="label" tone="on-accent" numberOfLines={1}>

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { fixedColors } from '@/lib/theme/tokens';
 import { useCamera } from './useCamera';
 
@@ -28,6 +29,7 @@ export function Viewfinder({ onCode, checking }: Props) {
   const { t } = useTranslation();
   const camera = useCamera();
   const isFocused = useIsFocused();
+  const isWide = useIsWide();
   const [torch, setTorch] = useState(false);
 
   // In a browser the camera keeps the first handler that it was given.
@@ -55,7 +57,7 @@ export function Viewfinder({ onCode, checking }: Props) {
   }
 
   return (
-    <View className="max-h-[620px] min-h-[260px] grow items-center justify-center gap-5 overflow-hidden rounded-sheet border border-line bg-black p-4">
+    <View className="max-h-[620px] min-h-[260px] grow items-center justify-center overflow-hidden rounded-sheet border border-line bg-black py-14">
       {camera.state === 'ready' && isFocused && (
         <View aria-hidden className="absolute inset-0">
           <CameraView
@@ -80,21 +82,24 @@ export function Viewfinder({ onCode, checking }: Props) {
       </View>
       <View
         aria-live="polite"
-        className="max-w-full flex-row items-center gap-2 rounded-sheet bg-surface px-4 py-2"
+        className="absolute bottom-3 max-w-[92%] flex-row items-center gap-2 rounded-sheet bg-surface px-4 py-2"
       >
         {checking && <Spinner />}
         <Text variant="label" className="shrink text-center">
           {t(checking ? 'scan.checking' : 'scan.aim')}
         </Text>
       </View>
-      <View className="absolute end-3 top-3">
-        <IconButton
-          icon={Flashlight}
-          label={t(torch ? 'scan.torchOff' : 'scan.torchOn')}
-          selected={torch}
-          onPress={() => setTorch(!torch)}
-        />
-      </View>
+      {/* A laptop has no light to turn on. */}
+      {!isWide && (
+        <View className="absolute end-3 top-3">
+          <IconButton
+            icon={Flashlight}
+            label={t(torch ? 'scan.torchOff' : 'scan.torchOn')}
+            selected={torch}
+            onPress={() => setTorch(!torch)}
+          />
+        </View>
+      )}
     </View>
   );
 }

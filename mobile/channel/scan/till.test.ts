@@ -1,4 +1,3 @@
-import { MINUTE } from '@pipfold/domain/time';
 import { describe, expect, it } from 'vitest';
 import { guestAt, IDLE_TILL, nextTill } from './till';
 
@@ -7,9 +6,9 @@ const NOOR = { ...MAYA, userId: 'noor', memberNo: '222222', displayName: 'Noor' 
 
 const after = (...events) => events.reduce(nextTill, IDLE_TILL);
 const found = (guest, kind = 'member') => ({ kind: 'found', scanned: { kind, guest } });
-const stamped = (stamps, at = 0) => ({
+const stamped = (stamps) => ({
   kind: 'stamped',
-  served: { entryId: `stamp${stamps}`, at, points: 10, run: { id: 'run', stamps } },
+  served: { entryId: `stamp${stamps}`, points: 10, run: { id: 'run', stamps } },
 });
 
 describe('the till', () => {
@@ -25,31 +24,25 @@ describe('the till', () => {
     const till = after(found(MAYA), stamped(1), { kind: 'failed' });
     expect(till).toMatchObject({
       scanned: { guest: { userId: 'maya' } },
-      recent: [{ id: 'stamp1' }],
+      ofTurn: [{ id: 'stamp1' }],
     });
   });
 
-  it('remembers what can be undone from one customer to the next, for five minutes', () => {
-    const namesAt = (at) =>
-      after(found(MAYA), stamped(1), { kind: 'cleared' }, found(NOOR), stamped(2, at)).recent.map(
-        ({ displayName }) => displayName,
-      );
-    expect(namesAt(5 * MINUTE)).toEqual(['Noor', 'Maya']);
-    expect(namesAt(6 * MINUTE)).toEqual(['Noor']);
+  it('remembers what can be undone, apart from the turn on screen', () => {
+    const till = after(found(MAYA), stamped(1), { kind: 'cleared' }, found(NOOR), stamped(2));
+    expect(till).toMatchObject({
+      ofTurn: [{ displayName: 'Noor' }],
+      earlier: [{ displayName: 'Maya' }],
+    });
   });
 
-  it('offers Redeem again only when the redemption itself is undone', () => {
-    const served = [
-      found(MAYA, 'coupon'),
-      { kind: 'redeemed', served: { entryId: 'use', at: 0 } },
-      stamped(1),
-    ];
-    const afterUndoing = (id) => after(...served, { kind: 'undone', action: { id } });
-    expect(afterUndoing('stamp1')).toMatchObject({
-      redemptionId: 'use',
-      scanned: { kind: 'coupon' },
+  it('forgets only the action that was undone, and keeps the coupon on screen', () => {
+    const redeemed = { kind: 'redeemed', served: { entryId: 'use' } };
+    const till = after(found(MAYA, 'coupon'), redeemed, stamped(1), {
+      kind: 'undone',
+      action: { id: 'stamp1' },
     });
-    expect(afterUndoing('use')).toMatchObject({ redemptionId: null, recent: [{ id: 'stamp1' }] });
+    expect(till).toMatchObject({ ofTurn: [{ kind: 'redeemed' }], scanned: { kind: 'coupon' } });
   });
 
   it('ignores a late refresh of someone who has gone', () => {

@@ -1,9 +1,12 @@
 import type { Guest, Scanned, Served, ServedOnCard } from '@pipfold/domain/counter/model';
-import { UNDO_WINDOW, type UndoableEntry } from '@pipfold/domain/counter/undo';
+import type { UndoableEntry } from '@pipfold/domain/counter/undo';
+
+// More than one till gets through in the five minutes that an action can be undone.
+const MOST_REMEMBERED = 100;
 
 export type Undoable = Pick<UndoableEntry, 'id' | 'kind' | 'title'>;
 
-/** Something done at this till that can still be taken back. */
+/** Something done at this till that could be taken back. */
 export type RecentAction = Undoable &
   Pick<UndoableEntry, 'at'> &
   Pick<Guest, 'memberNo' | 'displayName'>;
@@ -31,17 +34,17 @@ export type TillEvent =
 export interface Till {
   scanned: Scanned | null;
   outcome: Outcome | null;
-  /** The entry of the scanned coupon's redemption, once it has one. */
-  redemptionId: string | null;
-  /** Newest first. */
-  recent: RecentAction[];
+  /** Done for the customer on screen, newest first. */
+  ofTurn: RecentAction[];
+  /** Done for the customers before, newest first. */
+  earlier: RecentAction[];
 }
 
 export const IDLE_TILL: Till = {
   scanned: null,
   outcome: null,
-  redemptionId: null,
-  recent: [],
+  ofTurn: [],
+  earlier: [],
 };
 
 export const guestAt = ({ scanned }: Till) =>
@@ -72,12 +75,10 @@ function undoablesOf(done: Done, { memberNo, displayName }: Guest): RecentAction
 function withDone(till: Till, done: Done): Till {
   const guest = guestAt(till);
   if (!guest) return till;
-  const stillRecent = till.recent.filter(({ at }) => done.served.at - at <= UNDO_WINDOW);
   return {
     ...withGuest(till, afterServing(guest, done)),
     outcome: done,
-    redemptionId: done.kind === 'redeemed' ? done.served.entryId : till.redemptionId,
-    recent: [...undoablesOf(done, guest), ...stillRecent],
+    ofTurn: [...undoablesOf(done, guest), ...till.ofTurn],
   };
 }
 
@@ -85,20 +86,23 @@ function withDone(till: Till, done: Done): Till {
 export function nextTill(till: Till, event: TillEvent): Till {
   switch (event.kind) {
     case 'cleared':
-      return { ...IDLE_TILL, recent: till.recent };
+      return { ...IDLE_TILL, earlier: [...till.ofTurn, ...till.earlier].slice(0, MOST_REMEMBERED) };
     case 'found':
       return { ...till, scanned: event.scanned, outcome: null };
     case 'refreshed':
       return guestAt(till)?.userId === event.guest.userId ? withGuest(till, event.guest) : till;
     case 'added':
       return { ...withGuest(till, event.guest), outcome: event };
-    case 'undone':
+    case 'undone': {
+      const stands = ({ id }: RecentAction) => id !== event.action.id;
+      const { ofTurn, earlier } = till;
       return {
         ...till,
         outcome: event,
-        redemptionId: till.redemptionId === event.action.id ? null : till.redemptionId,
-        recent: till.recent.filter(({ id }) => id !== event.action.id),
+        ofTurn: ofTurn.filter(stands),
+        earlier: earlier.filter(stands),
       };
+    }
     case 'foreign':
     case 'failed':
       return { ...till, outcome: event };

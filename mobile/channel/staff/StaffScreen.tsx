@@ -28,11 +28,15 @@ export function StaffScreen() {
   const { t } = useTranslation();
   const { id: channelId, timeZone } = useOffice().channel;
   const staff = useStaff();
-  const { data: invites = [], refetch } = useOperationQuery('staff.listInvites', { channelId });
+  const {
+    data: invites = [],
+    error,
+    refetch,
+  } = useOperationQuery('staff.listInvites', { channelId });
   const [shown, setShown] = useState<StaffInvite | null>(null);
   const invite = useOperation('staff.invite', {
     onSuccess: (created) => setShown(created),
-    onError: (error) => toast(errorText(error), { tone: 'danger' }),
+    onError: (failure) => toast(errorText(failure), { tone: 'danger' }),
   });
 
   // Whoever joins uses an invite up.
@@ -91,6 +95,14 @@ export function StaffScreen() {
             ))}
           </RowGroup>
         </Section>
+      )}
+      {error && (
+        <Notice
+          tone="danger"
+          title={t('staff.invite.failed')}
+          message={errorText(error)}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
       )}
       {staff.data && <TransferChannel staff={staff.data} />}
       {shown && <InviteSheet invite={shown} onClose={() => setShown(null)} />}
