@@ -11,7 +11,7 @@ interface RedeemCode {
   nonce: string;
 }
 
-export const refsOfCode = ({ db }: ChannelCall, { instanceId, nonce }: RedeemCode) =>
+const refsOfCode = ({ db }: ChannelCall, { instanceId, nonce }: RedeemCode) =>
   [db.couponInstances.doc(instanceId), db.redeemTokens.doc(nonce)] as const;
 
 /** What a redeem code stands for, if it can be scanned or redeemed now. The order is deliberate. */

@@ -8,7 +8,7 @@ import { once } from '../core/once';
 import { transact, transactWithoutLocks } from '../core/transact';
 import { createLink, urlOfLink } from '../links/createLink';
 import { giveRole } from './giveRole';
-import { roleRef, staffOf } from './team';
+import { roleRef, staffOf } from './queries';
 
 /** A channel's unused invites, expired ones included, oldest first. */
 export async function invitesOf(context: Context, channelId: string): Promise<StaffInvite[]> {

@@ -9,11 +9,11 @@ import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { deliver } from '../inbox/deliver';
 import { invitesOf } from './invites';
-import { roleRef, staffOf } from './team';
+import { roleRef, staffOf } from './queries';
 
 const offerKey = (channelId: string) => `ownership_${channelId}`;
 
-function closeOffer(work: Work, { channelId, userId }: StaffRole) {
+export function closeOffer(work: Work, { channelId, userId }: StaffRole) {
   work.update(roleRef(work, channelId, userId), { ownershipOffered: false });
   work.delete(work.db.notifications.doc(heldId(userId, offerKey(channelId))));
 }

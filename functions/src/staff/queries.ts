@@ -1,0 +1,8 @@
+import { seatId } from '@pipfold/domain/ids';
+import type { Context } from '../core/context';
+
+export const staffOf = ({ db }: Context, channelId: string) =>
+  db.staffRoles.where('channelId', '==', channelId).where('role', '==', 'staff');
+
+export const roleRef = ({ db }: Context, channelId: string, userId: string) =>
+  db.staffRoles.doc(seatId(channelId, userId));
