@@ -20,7 +20,8 @@ test(
     await field(owner, 'Shop name').fill('Corner Café');
     await expect(owner.getByRole('region', { name: 'Preview' })).toContainText('Corner Café');
     await choose(owner, 'Food');
-    await field(owner, 'Town or neighbourhood').fill('brooklyn');
+    await button(owner, 'Search for a place').click();
+    await owner.getByRole('searchbox').fill('brooklyn');
     await button(owner, 'Brooklyn New York, United States').click();
     await field(owner, 'Street address').fill('1 Main Street');
     await createAndLand(owner);

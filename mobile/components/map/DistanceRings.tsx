@@ -3,13 +3,14 @@ import { Fragment } from 'react';
 import { Circle } from 'react-native-svg';
 import { formatDistance } from '@/lib/format/numbers';
 import { useColors } from '@/lib/theme/useColors';
-import { toScreen, type Camera } from './camera';
+import { isInView, toScreen, type Camera } from './camera';
 import { MapLayer } from './MapLayer';
 import { MapText } from './MapText';
 import { ROUND_DISTANCES_KM } from './roundDistances';
 
 // In pixels. Smaller rings would crowd the middle, and larger ones are slow to dash.
 const INNER_RING = { smallest: 48, largest: 2000 };
+const LABEL_SIZE = 11;
 const LABEL_CLEARANCE = 36;
 
 /** The edge of the searched circle, and the round distances inside it that suit the zoom. */
@@ -45,9 +46,11 @@ export function DistanceRings({ camera, rings }: Props) {
             strokeLinecap="round"
             strokeDasharray={isEdge ? undefined : '0.5 6'}
           />
-          <MapText at={labelAt} size={11} color={accent} strong>
-            {formatDistance(km)}
-          </MapText>
+          {isInView(camera, labelAt, -LABEL_SIZE) && (
+            <MapText at={labelAt} size={LABEL_SIZE} color={accent} strong>
+              {formatDistance(km)}
+            </MapText>
+          )}
         </Fragment>
       ))}
     </MapLayer>

@@ -12,7 +12,15 @@ import { useWheelAndKeys } from './useWheelAndKeys';
 type Props = SurfaceProps & { ground: ComponentType<GroundProps> };
 
 /** A map whose gestures, rings and markers are our own, over any ground. */
-export function DrawnMap({ label, camera, onMove, markers, reach, ground: Ground }: Props) {
+export function DrawnMap({
+  label,
+  camera,
+  onMove,
+  markers,
+  reach,
+  covered,
+  ground: Ground,
+}: Props) {
   const { shown, jump } = useEasedCamera(camera);
   const { isHeld, handlers } = useDragAndPinch(jump, onMove);
   const ref = useWheelAndKeys(onMove && ((change) => onMove(jump(change))));
@@ -22,7 +30,7 @@ export function DrawnMap({ label, camera, onMove, markers, reach, ground: Ground
     .filter(({ at }) => isInView(shown, at, isHeld ? Infinity : MARKER_SIZE / 4));
   const spots = placed.map(({ at }) => at);
   const rings = reach ? ringsOf(shown, reach, spots) : [];
-  const taken = [...spots, ...rings.map(({ labelAt }) => labelAt)];
+  const taken = [...covered, ...spots, ...rings.map(({ labelAt }) => labelAt)];
 
   return (
     <View

@@ -6,7 +6,8 @@ import { Text } from '../ui/Text';
 import type { Camera } from './camera';
 import { ROUND_DISTANCES_KM } from './roundDistances';
 
-const LONGEST_BAR = 72;
+// In pixels. On a narrow map the bar gives way to the words.
+const ROOM = { bar: 72, words: 246 };
 
 type Props = { camera: Camera };
 
@@ -14,7 +15,8 @@ type Props = { camera: Camera };
 export function MapLegend({ camera }: Props) {
   const { t } = useTranslation();
   const pixelsOf = (km: number) => km / kmPerPixel(camera.center.lat, camera.zoom);
-  const km = ROUND_DISTANCES_KM.findLast((distance) => pixelsOf(distance) <= LONGEST_BAR);
+  const longest = Math.min(ROOM.bar, camera.width - ROOM.words);
+  const km = ROUND_DISTANCES_KM.findLast((distance) => pixelsOf(distance) <= longest);
 
   return (
     <View className="pointer-events-none absolute inset-x-0 bottom-0 flex-row-reverse items-end justify-between gap-1">

@@ -1,4 +1,5 @@
-import type { Circle } from '@pipfold/domain/places/geo';
+import type { Brand } from '@pipfold/domain/channels/model';
+import type { Circle, Point } from '@pipfold/domain/places/geo';
 import { clsx } from 'clsx';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +9,7 @@ import { View, type LayoutRectangle } from 'react-native';
 import { IconButton } from '../ui/IconButton';
 import { areaOf, cameraFor, zoomed, type Camera } from './camera';
 import { MapSurface } from './MapSurface';
+import { ShopPin } from './ShopPin';
 import type { MapMarker } from './surface';
 
 type Props = {
@@ -19,6 +21,8 @@ type Props = {
   /** The circle that was searched. */
   reach?: Circle;
   markersFor?: (camera: Camera) => MapMarker[];
+  /** The shop whose pin stands in the middle. */
+  pin?: Brand;
   /** A button to stand under those that zoom. */
   control?: ReactNode;
   /** Laid over the map. */
@@ -27,9 +31,15 @@ type Props = {
   className: string;
 };
 
+function coveredSpots({ width, height }: Camera, { pin, onMove }: Props) {
+  const pinSpots = [0, 36].map((up): Point => [width / 2, height / 2 - up]);
+  const buttonSpots = [50, 100, 150].map((up): Point => [width - 32, height - up]);
+  return [...(pin ? pinSpots : []), ...(onMove ? buttonSpots : [])];
+}
+
 /** The app's map, whichever kind the platform and its settings allow. */
 export function MapView(props: Props) {
-  const { label, area, onMove, reach, markersFor, control, children, className } = props;
+  const { label, area, onMove, reach, markersFor, pin, control, children, className } = props;
   const { t } = useTranslation();
   const [size, setSize] = useState<LayoutRectangle>();
   const {
@@ -55,10 +65,12 @@ export function MapView(props: Props) {
             camera={camera}
             onMove={moveTo}
             reach={reach}
+            covered={coveredSpots(camera, props)}
             markers={markersFor?.(camera) ?? []}
           />
         )}
       </View>
+      {pin && <ShopPin shop={pin} />}
       {children}
       {camera && moveTo && (
         <View className="absolute bottom-7 end-2.5 gap-[6px]">

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../ui/Text';
 import { MapView } from './MapView';
-import { ShopPin } from './ShopPin';
 
 const SURROUNDINGS_KM = 1.2;
 
@@ -23,9 +22,8 @@ export function ShopLocation({ channel, action }: Props) {
         label={t('channel.page.map', { name: channel.name })}
         area={{ center: channel, radiusKm: SURROUNDINGS_KM }}
         className="h-[168px]"
-      >
-        <ShopPin shop={channel} />
-      </MapView>
+        pin={channel}
+      />
       <View className="flex-row flex-wrap items-center gap-3">
         <View className="min-w-32 flex-1">
           {channel.address !== '' && <Text weight="medium">{channel.address}</Text>}

@@ -23,6 +23,8 @@ export type SurfaceProps = {
   markers: MapMarker[];
   /** The circle that was searched. */
   reach?: Circle;
+  /** The middles of what is laid over the map, such as its buttons. */
+  covered: Point[];
 };
 
 /** What lies under a `DrawnMap`. */

@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MapView } from '@/components/map/MapView';
-import { ShopPin } from '@/components/map/ShopPin';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 
@@ -44,8 +43,8 @@ export function PinMap({ shop, value, onChange, onPlaced }: Props) {
           })
         }
         className="h-[260px]"
+        pin={shop}
       >
-        <ShopPin shop={shop} />
         <Button
           label={t(movingFrom ? 'common.done' : 'channel.form.movePin')}
           icon={movingFrom ? Check : Move}

@@ -1,19 +1,15 @@
 import type { Brand } from '@pipfold/domain/channels/model';
 import type { ChannelForm } from '@pipfold/domain/channels/operations';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { AreaSearch } from './AreaSearch';
+import { AreaField } from './AreaField';
 import { CodeRow } from './CodeRow';
 import { PinMap } from './PinMap';
 import { useShopPlace } from './useShopPlace';
@@ -26,32 +22,13 @@ export function PlaceFields({ form, shop }: Props) {
   const { control } = form;
   const [area, lat, lng] = useWatch({ control, name: ['area', 'lat', 'lng'] });
   const pin = area ? { lat, lng } : undefined;
-  const [changing, setChanging] = useState(false);
-  const place = useShopPlace(form, () => setChanging(false));
+  const place = useShopPlace(form);
 
   return (
     <>
       <Section title={t('channel.form.where')}>
-        {pin && (
-          <RowGroup>
-            <ListRow
-              icon={MapPin}
-              title={area}
-              onPress={() => setChanging(!changing)}
-              trailing={
-                <Text variant="label" tone="accent">
-                  {t(changing ? 'common.cancel' : 'channel.form.change')}
-                </Text>
-              }
-            />
-          </RowGroup>
-        )}
         <FormField control={control} name="area">
-          {({ ref, error }) =>
-            (changing || !pin) && (
-              <AreaSearch ref={ref} error={error} near={pin} onPick={place.pick} />
-            )
-          }
+          {(field) => <AreaField {...field} near={pin} onPick={place.pick} />}
         </FormField>
         {pin && (
           <>

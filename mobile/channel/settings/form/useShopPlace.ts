@@ -14,7 +14,7 @@ const ANOTHER_AREA_KM = 15;
 const EDITED = { shouldDirty: true, shouldValidate: true };
 
 /** The ways in which an owner says where the shop is: a place, the pin, or by standing in it. */
-export function useShopPlace(form: UseFormReturn<ChannelForm>, onPlaceSet: () => void) {
+export function useShopPlace(form: UseFormReturn<ChannelForm>) {
   const { t } = useTranslation();
 
   function setPin({ lat, lng }: Position) {
@@ -27,7 +27,6 @@ export function useShopPlace(form: UseFormReturn<ChannelForm>, onPlaceSet: () =>
     form.setValue('area', place.label, EDITED);
     form.setValue('timeZone', place.timeZone, EDITED);
     form.setValue('currency', place.currency, EDITED);
-    onPlaceSet();
   }
 
   const nameSpot = useOperation('places.nearest', {
