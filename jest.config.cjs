@@ -9,10 +9,6 @@ const UNTRANSPILED = [
   'lucide-react-native',
   'nativewind',
   'gifted-charts-core',
-  'd3-',
-  'internmap',
-  'supercluster',
-  'kdbush',
 ];
 
 const project = (platform) => ({

@@ -11,7 +11,7 @@ import { seedDemo } from '../seed/seedDemo';
 import { startMetro } from '../stack/app';
 import { startBackend } from '../stack/backend';
 import { requireEmulatorTools } from '../stack/emulators';
-import { fromRoot } from '../stack/paths';
+import { fromRoot, stackFolder } from '../stack/paths';
 import { devOffset, requireFreePorts } from '../stack/ports';
 import { SetupError } from '../stack/SetupError';
 import { runUntilStopped } from './runCommand';
@@ -61,8 +61,10 @@ await runUntilStopped(async ({ onStop, onCrash }) => {
   await requireFreePorts(offset);
   const data = flags.empty ? undefined : await openSavedData(publicHost, offset);
 
-  console.log('Starting the emulators…');
+  console.log('Starting Expo and the emulators…');
   const stack = { offset, publicHost, onCrash };
+  await rm(stackFolder(offset), { recursive: true, force: true });
+  onStop(await startMetro(stack));
   const backend = await startBackend({ ...stack, dataFolder: data?.folder });
   onStop(backend.stop);
 
@@ -73,15 +75,9 @@ await runUntilStopped(async ({ onStop, onCrash }) => {
   }
 
   onStop(await watchServer(backend.bundle));
-
-  console.log('Starting Expo…');
-  const printNews = (line: string) => {
-    if (/Bundl(ed|ing failed)|error|unable|warn/i.test(line)) console.log(line);
-  };
-  onStop(await startMetro({ ...stack, onLine: printNews }));
-
   const sweeps = setInterval(() => void backend.sweep().catch(console.error), MINUTE);
   onStop(() => clearInterval(sweeps));
+  onStop(() => console.log(data ? 'Saving the data and stopping…' : 'Stopping…'));
   backend.markReady();
   printDirections(publicHost, offset, data?.folder);
 });

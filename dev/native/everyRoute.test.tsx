@@ -76,13 +76,6 @@ function expectWorkingScreen() {
   expect(console.error.mock.calls).toEqual([]);
   expect(failures.filter((failure) => screen.queryByText(failure))).toEqual([]);
   expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
-  if (process.env.DUMP)
-    process.stdout.write(
-      screen
-        .getAllByRole('heading')
-        .map((h) => h.props.children)
-        .join(' | ') + '\n',
-    );
 }
 
 beforeEach(() => void jest.spyOn(console, 'error').mockReset());

@@ -1,8 +1,9 @@
 import { get } from 'node:http';
 import path from 'node:path';
+import { noop } from 'es-toolkit';
 import { execa } from 'execa';
 import express from 'express';
-import { LOOPBACK, portsAt } from '../addresses';
+import { LOOPBACK, portsAt, urlsAt } from '../addresses';
 import { listen } from './listen';
 import { fromRoot, stackFolder } from './paths';
 import { startService } from './service';
@@ -18,14 +19,22 @@ const OFFLINE = {
 type MetroOptions = {
   offset: number;
   publicHost: string;
-  onLine: (line: string) => void;
   onCrash: (error: Error) => void;
 };
 
+const METRO_CHATTER = /^(Waiting on|Logs for your project|$)/;
+
+/** Has Metro compile the whole web app now, so that the first visit does not wait for it. */
+async function warmUp(appUrl: string) {
+  const page = await (await fetch(appUrl)).text();
+  const [, bundle = ''] = /src="([^"]+\.bundle[^"]*)"/.exec(page) ?? [];
+  await (await fetch(new URL(bundle.replace('lazy=true', 'lazy=false'), appUrl))).arrayBuffer();
+}
+
 /** Serves the dev entry with hot reloading, to browsers and phones. */
-export function startMetro({ offset, publicHost, onLine, onCrash }: MetroOptions) {
+export async function startMetro({ offset, publicHost, onCrash }: MetroOptions) {
   const reach = publicHost === LOOPBACK ? '--localhost' : '--lan';
-  return startService({
+  const stop = await startService({
     name: 'Expo',
     command: [EXPO, 'start', reach, '--port', String(portsAt(offset).app)],
     cwd: fromRoot('dev'),
@@ -37,9 +46,12 @@ export function startMetro({ offset, publicHost, onLine, onCrash }: MetroOptions
     },
     logFile: path.join(stackFolder(offset), 'expo.log'),
     readyLine: /Waiting on http/,
-    onLine,
+    onLine: (line) => METRO_CHATTER.test(line) || console.log(line),
     onCrash,
   });
+  // Metro prints its own errors.
+  warmUp(urlsAt(offset).app).catch(noop);
+  return stop;
 }
 
 type ExportOptions = {

@@ -24,7 +24,6 @@ export async function startBackend(options: BackendOptions) {
   const { offset, publicHost = LOOPBACK, dataFolder, onCrash } = options;
   const folder = stackFolder(offset);
   const bundle = { entry: fromRoot('dev/server/index.ts'), folder: path.join(folder, 'server') };
-  await rm(folder, { recursive: true, force: true });
   await bundleServer(bundle);
 
   const host = publicHost === LOOPBACK ? LOOPBACK : '0.0.0.0';

@@ -1,4 +1,5 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, mkdirSync } from 'node:fs';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 import { execa } from 'execa';
@@ -24,6 +25,7 @@ type ServiceOptions = {
 export function startService(options: ServiceOptions): Promise<Stop> {
   const { name, command, cwd, env, logFile, readyLine, onLine, onCrash } = options;
   const [file, ...args] = command;
+  mkdirSync(path.dirname(logFile), { recursive: true });
   // Detached, or Ctrl-C would reach it twice, and the Firebase CLI skips its export on the second.
   const child = execa(file, args, {
     cwd,

@@ -1,10 +1,11 @@
 import { LOOPBACK } from '@pipfold/dev/addresses';
 import type { BrowserContext } from '@playwright/test';
 
-// Chromium itself logs every refusal by a callable, and every request made while set offline.
+// Chromium itself logs every refusal by a callable, and every request that fails offline.
 const EXPECTED = [
   /Failed to load resource: .* status of (400|401|403|404|429) .*\/us-central1\//,
   /Failed to load resource: net::ERR_INTERNET_DISCONNECTED/,
+  /Failed to load resource: net::ERR_NAME_NOT_RESOLVED .*\/cleardot\.gif/,
 ];
 
 // Firestore's client asks for this when it loses its connection, to learn whether it is offline.

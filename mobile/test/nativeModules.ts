@@ -9,7 +9,6 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => {
   class MapView extends require('react').Component {
     animateToRegion = jest.fn();
-    animateCamera = jest.fn();
     render = () => this.props.children;
   }
   return { __esModule: true, default: MapView, Marker: 'Marker', Circle: 'Circle' };
