@@ -92,7 +92,7 @@ export function ActivityRow({
             </Text>
           )}
         </View>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" className={clsx(inColumns && 'w-1/4')}>
           {cashier ? `${time} · ${t('activity.by', { name: cashier })}` : time}
         </Text>
       </View>

@@ -1,8 +1,10 @@
 import type { TeamReport } from '@pipfold/domain/reports/model';
 import { router, useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
@@ -33,10 +35,10 @@ function Log({ team, filter, onChange }: LogProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const log = useLog(team, filter);
-  // On a phone the whole team's totals would push the log off the screen.
-  const cashiers = team.cashiers.filter(({ cashierId }) =>
-    filter.cashierId ? cashierId === filter.cashierId : isWide,
-  );
+  const [asked, setAsked] = useState(false);
+  const chosen = team.cashiers.filter(({ cashierId }) => cashierId === filter.cashierId);
+  // On a phone the whole team's totals would push the log off the screen, so they wait to be asked for.
+  const showsTotals = isWide || asked || chosen.length > 0;
 
   return (
     <PagedList
@@ -47,8 +49,18 @@ function Log({ team, filter, onChange }: LogProps) {
       header={
         <>
           <LogFilters filter={filter} cashiers={team.cashiers} onChange={onChange} />
-          {cashiers.length > 0 && (
-            <BlockPanels blocks={[cashierTotals(cashiers)]} headingLevel={2} />
+          {showsTotals ? (
+            <BlockPanels
+              blocks={[cashierTotals(chosen.length > 0 ? chosen : team.cashiers)]}
+              headingLevel={2}
+            />
+          ) : (
+            <Button
+              variant="tinted"
+              size="sm"
+              label={t('reports.team.totals')}
+              onPress={() => setAsked(true)}
+            />
           )}
         </>
       }

@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Grid } from '@/components/ui/Grid';
 import { QueryView } from '@/components/ui/QueryView';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { useNow } from '@/lib/data/useNow';
 import { formatDay } from '@/lib/format/dates';
@@ -17,6 +15,7 @@ import { LogRow } from '../activity/LogRow';
 import { newCampaignHref } from '../campaigns/hrefs';
 import { ReportSkeleton } from '../reports/ReportSkeleton';
 import { GettingStarted } from './GettingStarted';
+import { ListPanel } from './ListPanel';
 import { LiveCampaigns } from './LiveCampaigns';
 import { useRecentActivity } from './queries';
 import { Today } from './Today';
@@ -64,15 +63,13 @@ export function DashboardScreen() {
             {!isWide && newPip}
             <Today today={today} />
             {now - channel.createdAt < SETTLING_IN && <GettingStarted hasMembers />}
-            <Grid minItemWidth={420} maxColumns={2} className="-mb-3">
+            <Grid minItemWidth={420} maxColumns={2} className="-mt-3">
               <LiveCampaigns />
-              <Section title={t('dashboard.recent')} action={openLog} className="pb-3">
-                <RowGroup>
-                  {entries.map((entry) => (
-                    <LogRow key={entry.id} entry={entry} now={now} />
-                  ))}
-                </RowGroup>
-              </Section>
+              <ListPanel title={t('dashboard.recent')} action={openLog}>
+                {entries.map((entry) => (
+                  <LogRow key={entry.id} entry={entry} now={now} />
+                ))}
+              </ListPanel>
             </Grid>
           </>
         )}

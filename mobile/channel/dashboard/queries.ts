@@ -8,7 +8,7 @@ import { useOffice } from '@/lib/session/useOffice';
 
 const LIVE = { live: true };
 
-const ROWS_SHOWN = 6;
+const ROWS_SHOWN = { activity: 5, campaigns: 6 };
 
 /** Above the most months, or unfolded shards, that a few weeks can have. */
 const MOST_TOTALS = 200;
@@ -50,7 +50,7 @@ export const useRecentActivity = () =>
     {
       where: [useOurs(), ['kind', 'in', HEADLINE_KINDS]],
       orderBy: ['at', 'desc'],
-      limit: ROWS_SHOWN,
+      limit: ROWS_SHOWN.activity,
     },
     LIVE,
   );
@@ -61,7 +61,7 @@ export const useLiveCampaigns = () =>
     {
       where: [useOurs(), ['status', '==', 'live']],
       orderBy: ['updatedAt', 'desc'],
-      limit: ROWS_SHOWN,
+      limit: ROWS_SHOWN.campaigns,
     },
     LIVE,
   );

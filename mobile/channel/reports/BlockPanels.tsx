@@ -39,7 +39,8 @@ function BlockPanel({ block, headingLevel }: Props & { headingLevel: number }) {
   const [showsAll, setShowsAll] = useState(false);
   const { title, summary, rows, empty, action } = block;
   const { Chart, firstRows = rows.length } = VIEWS[asTable ? 'table' : block.chart];
-  const isLong = rows.length > firstRows;
+  // The button would take the room of the one row that it hid.
+  const isLong = rows.length > firstRows + 1;
 
   return (
     <Panel

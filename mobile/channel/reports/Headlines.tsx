@@ -15,11 +15,11 @@ function Tile({ headline }: { headline: Headline }) {
 
   return (
     <Linked href={href} className="grow">
-      <Panel role="group" aria-label={label} padded={false} className="grow gap-1 p-4">
-        <Text variant="label" tone="muted" className="grow">
+      <Panel role="group" aria-label={label} padded={false} className="grow gap-1 py-4 pe-2 ps-4">
+        <Text variant="label" tone="muted">
           {label}
         </Text>
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
           <Text variant="display">{cellText(value)}</Text>
           {typeof value === 'object' && (
             <Text variant="small" tone="muted">
@@ -28,7 +28,7 @@ function Tile({ headline }: { headline: Headline }) {
           )}
         </View>
         {before !== undefined && (
-          <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-1">
             {change && (change > 0 || !headline.unfinished) ? (
               <Badge
                 label={changeText(headline)}

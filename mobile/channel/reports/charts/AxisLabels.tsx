@@ -3,7 +3,7 @@ import { fonts } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { fittingLabels } from './plot';
 
-export const AXIS_FONT_SIZE = 11;
+const AXIS_FONT_SIZE = 11;
 
 const LABEL_BOX = 80;
 
@@ -13,12 +13,15 @@ export const useAxisTextStyle = () => ({
   fontSize: AXIS_FONT_SIZE,
 });
 
+/** As drawn, with the phone's own text size applied. */
+export const useAxisFontSize = () => AXIS_FONT_SIZE * useWindowDimensions().fontScale;
+
 type Props = { labels: string[]; width: number };
 
 /** The labels under a chart, thinned out until they fit. */
 export function AxisLabels({ labels, width }: Props) {
   const style = useAxisTextStyle();
-  const size = AXIS_FONT_SIZE * useWindowDimensions().fontScale;
+  const size = useAxisFontSize();
   return (
     <View style={{ height: size * 2 }}>
       {fittingLabels(labels, width, size).map(({ text, index, x }) => (

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { cellText } from '../describe/cells';
 import type { Block } from '../describe/description';
 import { widthOfLongest } from './plot';
-import { useWidth } from './useWidth';
+import { useSize } from './useSize';
 
 const ROW = 'flex-row items-center border-line py-2.5';
 
@@ -16,7 +16,7 @@ type Props = { block: Block };
 
 /** A block's exact figures. Where the columns would not fit, each row lists them under its name. */
 export function DataTable({ block: { title, subject, columns, rows } }: Props) {
-  const { width, onLayout } = useWidth();
+  const { width, onLayout } = useSize();
   const { fontScale } = useWindowDimensions();
   const widths = columns.map(({ label }, column) => {
     const texts = [label, ...rows.map(({ cells }) => cellText(cells[column]))];

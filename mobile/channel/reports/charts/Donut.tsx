@@ -12,10 +12,11 @@ import { Swatch } from './Swatch';
 
 type Props = { block: Block };
 
-/** A ring of the rows' first figures, beside a list of them with their shares. */
+/** A ring of the three tiers, beside their counts and shares. */
 export function Donut({ block: { rows, columns } }: Props) {
-  const { surface } = useColors();
-  const colors = useChartColors();
+  const { surface, outline: silver } = useColors();
+  const [basic, , gold] = useChartColors();
+  const colors = [basic, silver, gold];
   const values = rows.map(({ cells }) => cellSize(cells[0]));
 
   return (
@@ -44,7 +45,7 @@ export function Donut({ block: { rows, columns } }: Props) {
             href={row.href}
             className="min-h-11 flex-row items-center gap-2.5"
           >
-            <Swatch series={index} />
+            <Swatch color={colors[index]} />
             <RowTitle row={row} />
             <Text variant="label" weight="semibold">
               {cellText(row.cells[0])}

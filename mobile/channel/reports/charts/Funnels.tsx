@@ -42,7 +42,7 @@ function Funnel({ row, columns }: { row: Row; columns: Table['columns'] }) {
             {label}
           </Text>
           <View className="flex-1">
-            <Bar share={shares[index] ?? 0} />
+            {typeof cell === 'number' && <Bar share={shares[index] ?? 0} />}
           </View>
           <Text variant="caption" weight="semibold" className="min-w-9 text-right">
             {cellText(cell)}
@@ -58,7 +58,7 @@ type Props = { block: Block };
 /** A card for each pip, with a bar for each step that people took. */
 export function Funnels({ block: { rows, columns } }: Props) {
   return (
-    <Grid minItemWidth={250} maxColumns={3}>
+    <Grid minItemWidth={240} maxColumns={Math.min(rows.length, 4)}>
       {rows.map((row, index) => (
         <Funnel key={index} row={row} columns={columns} />
       ))}

@@ -8,7 +8,7 @@ import { AxisLabels, useAxisTextStyle } from './AxisLabels';
 import { heatOf } from './plot';
 import { Tooltip } from './Tooltip';
 import { TouchSurface } from './TouchSurface';
-import { useWidth } from './useWidth';
+import { useSize } from './useSize';
 
 const LINE_HEIGHT = 28;
 
@@ -17,7 +17,7 @@ type Props = { block: Block };
 /** A line of cells for each weekday, coloured more strongly where there were more visits. */
 export function HeatMap({ block }: Props) {
   const { t } = useTranslation();
-  const { width, onLayout } = useWidth();
+  const { width, onLayout } = useSize();
   const axisText = useAxisTextStyle();
   const [hour, setHour] = useState(-1);
   const [line, setLine] = useState(-1);

@@ -1,73 +1,83 @@
 import { clamp } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/lib/format/numbers';
+import { useChartColors } from '@/lib/theme/useColors';
 import type { Block } from '../describe/description';
-import { AXIS_FONT_SIZE, AxisLabels } from './AxisLabels';
+import { AxisLabels, useAxisFontSize } from './AxisLabels';
 import { plotOf, widthOfLongest } from './plot';
-import { PLOT_HEIGHT, PlotMarks } from './PlotMarks';
+import { PlotMarks } from './PlotMarks';
+import { Scale } from './Scale';
 import { Swatch } from './Swatch';
 import { Tooltip } from './Tooltip';
 import { TouchSurface, type Point } from './TouchSurface';
-import { useWidth } from './useWidth';
+import { useSize } from './useSize';
 
 type Props = { block: Block };
 
-/** Bars or lines on axes. The legend gives the values under the finger or the mouse. */
+/** Bars or lines on axes, with the values under the finger or the mouse. */
 export function PlotChart({ block }: Props) {
   const { t } = useTranslation();
-  const { width, onLayout } = useWidth();
-  const { fontScale } = useWindowDimensions();
+  const colors = useChartColors();
+  const fontSize = useAxisFontSize();
+  const { onLayout, ...room } = useSize();
   const [touched, setTouched] = useState(-1);
   const plot = useMemo(() => plotOf(block), [block]);
 
-  const axisWidth =
-    widthOfLongest(plot.scale.ticks.map(formatNumber), AXIS_FONT_SIZE * fontScale) + 10;
-  const plotWidth = width - axisWidth;
-  const slot = plotWidth / plot.slots.length;
-  const slotAt = ({ x }: Point) => clamp(Math.floor(x / slot), 0, plot.slots.length - 1);
+  const { series, slots } = plot;
+  const ticks = plot.scale.ticks.map(formatNumber);
+  const left = widthOfLongest(ticks, fontSize) + 10;
+  const size = { width: room.width - left, height: room.height - 2 * fontSize };
+  const slot = size.width / slots.length;
+  const slotAt = ({ x }: Point) => clamp(Math.floor(x / slot), 0, slots.length - 1);
   const row = block.rows[touched];
+  const band = { left: touched * slot, width: slot };
 
   return (
-    <View className="grow justify-end gap-2">
-      <View className="flex-row flex-wrap items-center gap-x-4">
-        {plot.series.map(({ label }, index) => (
-          <View key={label} className="flex-row items-center gap-1.5">
-            <Swatch series={index} />
-            <Text variant="caption" tone="muted">
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
-      <View onLayout={onLayout} style={{ minHeight: PLOT_HEIGHT + 32 }}>
-        {width > 0 && (
-          <View accessible role="img" aria-label={t('reports.chart.label', { title: block.title })}>
+    <View className="grow gap-2">
+      {series.length > 1 && (
+        <View className="flex-row flex-wrap items-center gap-x-4">
+          {series.map(({ label }, index) => (
+            <View key={label} className="flex-row items-center gap-1.5">
+              <Swatch color={colors[index]} />
+              <Text variant="caption" tone="muted">
+                {label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      <View onLayout={onLayout} className="mt-2 max-h-[360px] min-h-[192px] grow">
+        <View
+          accessible
+          role="img"
+          aria-label={t('reports.chart.label', { title: block.title })}
+          className="absolute inset-0"
+        >
+          {room.width > 0 && (
             <View aria-hidden className="pointer-events-none">
-              <PlotMarks plot={plot} width={plotWidth} axisWidth={axisWidth} />
-              <View style={{ marginLeft: axisWidth }}>
-                <AxisLabels labels={plot.slots} width={plotWidth} />
+              <Scale labels={ticks} height={size.height} labelWidth={left} />
+              <View style={{ marginLeft: left }}>
+                <PlotMarks plot={plot} {...size} />
+                <AxisLabels labels={slots} width={size.width} />
               </View>
             </View>
-          </View>
-        )}
-        <View className="absolute inset-y-0 right-0" style={{ left: axisWidth }}>
+          )}
+        </View>
+        <View className="absolute inset-y-0 right-0" style={{ left }}>
           {row && (
             <>
               <View
-                className="absolute top-0 rounded-t bg-ink opacity-10"
-                style={{ left: touched * slot, width: slot, height: PLOT_HEIGHT + 10 }}
+                className="absolute top-0 bg-ink opacity-10"
+                style={[band, { height: size.height }]}
               />
               <Tooltip
                 title={row.label}
-                values={plot.series.map(({ label, values }) => ({
-                  label,
-                  value: values[touched] ?? 0,
-                }))}
-                beside={{ left: touched * slot, width: slot }}
-                within={plotWidth}
+                values={series.map(({ label, values }) => ({ label, value: values[touched] ?? 0 }))}
+                beside={band}
+                within={size.width}
               />
             </>
           )}

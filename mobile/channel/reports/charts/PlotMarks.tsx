@@ -1,92 +1,102 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
-import { formatNumber } from '@/lib/format/numbers';
-import { useChartColors, useColors } from '@/lib/theme/useColors';
-import { useAxisTextStyle } from './AxisLabels';
+import { useChartColors } from '@/lib/theme/useColors';
 import { barWidthIn, type Plot } from './plot';
 
-export const PLOT_HEIGHT = 170;
+/** Room above the top rule, so that a line along it is not cut in half. */
+const HEADROOM = 8;
 
-type Props = { plot: Plot; width: number; axisWidth: number };
+type Props = { plot: Plot; width: number; height: number };
 
-/** A plot's scale, rules and bars or lines. It stays put while a finger moves over it. */
-export const PlotMarks = memo(function PlotMarks({ plot, width, axisWidth }: Props) {
-  const { marks, series, slots, scale } = plot;
-  const colors = useColors();
-  const seriesColors = useChartColors();
-  const slot = width / slots.length;
-  const frame = {
-    width,
-    height: PLOT_HEIGHT,
-    disableScroll: true,
-    endSpacing: 0,
-    maxValue: scale.max - scale.min,
-    noOfSections: scale.ticks.length - 1,
-    yAxisLabelTexts: scale.ticks.map(formatNumber),
-    yAxisLabelWidth: axisWidth,
-    yAxisTextStyle: useAxisTextStyle(),
-    yAxisLabelContainerStyle: { alignItems: 'flex-end', paddingEnd: 8 } as const,
-    yAxisThickness: 0,
-    xAxisColor: colors.outline,
-    xAxisLabelsHeight: 0,
-    rulesType: 'solid',
-    rulesColor: colors.line,
-  };
+const bareChart = ({ plot: { scale }, width, height }: Props) => ({
+  width,
+  height,
+  maxValue: scale.max - scale.min,
+  disableScroll: true,
+  endSpacing: 0,
+  hideAxesAndRules: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  yAxisExtraHeight: HEADROOM,
+  xAxisThickness: 0,
+});
 
-  if (marks === 'lines') {
-    const dataSet = series.map(({ values }, index) => ({
-      data: values.map((value) => ({ value: value - scale.min })),
-      color: seriesColors[index],
-      startFillColor: seriesColors[index],
-      endFillColor: seriesColors[index],
-      startOpacity: 0.22,
-      endOpacity: 0.02,
-    }));
-    return (
-      <LineChart
-        {...frame}
-        areaChart
-        hideDataPoints
-        thickness={2}
-        dataSet={dataSet}
-        spacing={slot}
-        initialSpacing={slot / 2}
-      />
-    );
-  }
+function Lines(props: Props) {
+  const colors = useChartColors();
+  const slot = props.width / props.plot.slots.length;
+  const dataSet = props.plot.series.map(({ values }, index) => ({
+    data: values.map((value) => ({ value: value - props.plot.scale.min })),
+    color: colors[index],
+    startFillColor: colors[index],
+    endFillColor: colors[index],
+    startOpacity: 0.22,
+    endOpacity: 0.02,
+  }));
 
+  return (
+    <LineChart
+      {...bareChart(props)}
+      areaChart
+      hideDataPoints
+      thickness={2}
+      dataSet={dataSet}
+      spacing={slot}
+      initialSpacing={slot / 2}
+    />
+  );
+}
+
+function Bars(props: Props) {
+  const { marks, series, slots } = props.plot;
+  const colors = useChartColors();
+  const slot = props.width / slots.length;
   const abreast = marks === 'stacks' ? 1 : series.length;
   const barWidth = barWidthIn(slot, abreast);
   const gap = slot - barWidth * abreast;
   const radius = Math.min(4, barWidth / 3);
-  const bars = { ...frame, barWidth, spacing: gap, initialSpacing: gap / 2, disablePress: true };
-  const inSlot = (row: number) =>
-    series.map(({ values }, index) => ({ value: values[row] ?? 0, color: seriesColors[index] }));
 
-  if (marks === 'stacks') {
-    const stackData = slots.map((_, row) => ({ stacks: inSlot(row) }));
-    return (
-      <BarChart
-        {...bars}
-        stackData={stackData}
-        stackBorderTopLeftRadius={radius}
-        stackBorderTopRightRadius={radius}
-      />
-    );
-  }
-  const data = slots.flatMap((_, row) =>
-    inSlot(row).map(({ value, color }, index) => ({
-      value,
-      frontColor: color,
-      spacing: index === abreast - 1 ? gap : 0,
-    })),
+  const bySlot = slots.map((_, row) =>
+    series.map(({ values }, index) => ({ value: values[row] ?? 0, color: colors[index] })),
   );
+  const stacked = () => ({
+    stackData: bySlot.map((stacks) => ({ stacks })),
+    stackBorderTopLeftRadius: radius,
+    stackBorderTopRightRadius: radius,
+  });
+  const sideBySide = () => ({
+    data: bySlot.flatMap((bars) =>
+      bars.map(({ value, color }, index) => ({
+        value,
+        frontColor: color,
+        spacing: index === abreast - 1 ? gap : 0,
+      })),
+    ),
+    barBorderTopLeftRadius: radius,
+    barBorderTopRightRadius: radius,
+  });
+
   return (
-    <BarChart
-      {...bars}
-      data={data}
-      barBorderTopLeftRadius={radius}
-      barBorderTopRightRadius={radius}
-    />
+    // A browser applies the chart's own `initialSpacing` twice.
+    <View style={{ left: gap / 2 }}>
+      <BarChart
+        {...bareChart(props)}
+        {...(marks === 'stacks' ? stacked() : sideBySide())}
+        disablePress
+        width={props.width - gap / 2}
+        barWidth={barWidth}
+        spacing={gap}
+        initialSpacing={0}
+      />
+    </View>
+  );
+}
+
+/** A plot's bars or lines. They are not drawn again while a finger moves over them. */
+export const PlotMarks = memo(function PlotMarks(props: Props) {
+  return (
+    <View style={{ height: props.height, top: -HEADROOM }}>
+      {props.plot.marks === 'lines' ? <Lines {...props} /> : <Bars {...props} />}
+    </View>
   );
 });

@@ -1,10 +1,8 @@
 import { View } from 'react-native';
-import { useChartColors } from '@/lib/theme/useColors';
 
-type Props = { series: number };
+type Props = { color?: string };
 
 /** The colour of one series, for a legend. */
-export function Swatch({ series }: Props) {
-  const backgroundColor = useChartColors()[series];
-  return <View className="size-2.5 rounded-full" style={{ backgroundColor }} />;
+export function Swatch({ color }: Props) {
+  return <View className="size-2.5 rounded-full" style={{ backgroundColor: color }} />;
 }

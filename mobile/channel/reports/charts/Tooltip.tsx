@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/lib/format/numbers';
 import { shadows } from '@/lib/theme/tokens';
+import { useChartColors } from '@/lib/theme/useColors';
 import { Swatch } from './Swatch';
 
 const WIDTH = 164;
@@ -18,6 +19,7 @@ type Props = {
 
 /** The values at one place in a chart, on whichever side of it has more room. */
 export function Tooltip({ title, values, beside, within }: Props) {
+  const colors = useChartColors();
   const left =
     beside.left + beside.width / 2 < within / 2
       ? Math.min(beside.left + beside.width + GAP, within - WIDTH)
@@ -34,7 +36,7 @@ export function Tooltip({ title, values, beside, within }: Props) {
       </Text>
       {values.map(({ label, value }, index) => (
         <View key={label} className="flex-row items-center gap-1.5">
-          <Swatch series={index} />
+          <Swatch color={colors[index]} />
           <Text variant="caption" tone="muted" className="flex-1">
             {label}
           </Text>

@@ -52,8 +52,8 @@ const sentByHand = ({ pips }: Report, timeZone: string): Block => ({
 
 const automatic = ({ automations }: Report): Block => ({
   title: t('reports.pips.automations'),
+  summary: t('reports.pips.automationsSummary'),
   chart: 'funnels',
-  fullWidth: true,
   ...funnelTable(
     automations
       .filter(({ pip }) => hasCounts(pip))
@@ -69,7 +69,6 @@ const birthdays = (months: SealedMonth[]): Block => ({
   title: t('automations.kinds.birthday.name'),
   summary: t('reports.pips.birthdaysSummary'),
   chart: 'funnels',
-  fullWidth: true,
   ...tableOf(
     t('reports.grain.month'),
     [...months].reverse(),

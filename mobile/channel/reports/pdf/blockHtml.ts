@@ -48,7 +48,7 @@ function funnelTable(block: Block) {
   const steps = seriesOf(block).length;
   const shares = block.rows.map(({ cells }) => sharesOfLongest(cells.slice(0, steps)));
   return tableHtml(block, (cell, row, column) =>
-    column < steps ? barCell(cell, shares[row]?.[column]) : plainCell(cell, row, column),
+    typeof cell === 'number' ? barCell(cell, shares[row]?.[column]) : plainCell(cell, row, column),
   );
 }
 

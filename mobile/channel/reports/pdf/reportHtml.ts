@@ -25,7 +25,7 @@ const headlineHtml = (headline: Headline) =>
   </div>`;
 
 const fitsInHalf = (block: Block) =>
-  !block.fullWidth && (block.chart !== 'bars' || block.columns.length <= MOST_COLUMNS_IN_HALF);
+  !block.fullWidth && (block.chart === 'heat' || block.columns.length <= MOST_COLUMNS_IN_HALF);
 
 /** Blocks two abreast. One without a neighbour is drawn across the page. */
 function inRows([first, ...rest]: Block[]): Block[][] {
@@ -61,10 +61,8 @@ function appendixHtml(chapters: Chapter[]) {
       cells: charts.flatMap(({ rows }) => rows[row]?.cells ?? []),
     })),
   };
-  return html`<div class="kept">
-    <h2>${t('reports.export.appendix')}</h2>
-    ${tableHtml(table)}
-  </div>`;
+  return html`<h2>${t('reports.export.appendix')}</h2>
+    ${tableHtml(table)}`;
 }
 
 /** The report as a page to print. A browser suggests `title` as the PDF's file name. */
