@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from '@pipfold/domain/channels/model';
 import { clsx } from 'clsx';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { View } from 'react-native';
 import { categoryIcons } from '@/components/categoryIcons';
 import { Choice } from '@/components/ui/Choice';
 import { Grid } from '@/components/ui/Grid';
