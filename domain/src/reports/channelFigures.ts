@@ -2,21 +2,17 @@ import { sumBy } from 'es-toolkit';
 import type { Totals } from '../activity/model';
 import type { Day } from '../time';
 import { busyHours, countOf, countsIn, timelineOf } from './figures';
-import { daysIn, type Ledger } from './months';
+import { daysIn, netJoins, type Ledger } from './months';
 import { rangeBefore, type DayRange } from './range';
 
 const collectsFromPips = ({ pips = {} }: Totals) =>
   sumBy(Object.values(pips), (counts) => countOf(counts, 'collects'));
 
-/** A report's figures for the channel as a whole. `ledger` must reach up to now. */
-export function channelFigures(ledger: Ledger, range: DayRange, membersNow: number) {
+/** A report's figures for the channel as a whole. `carriedOver` members predate the ledger. */
+export function channelFigures(ledger: Ledger, range: DayRange, carriedOver: number) {
   const days = Object.entries(ledger);
-  // Counting back from now spares reading every month since the channel opened.
   const membersAfter = (lastDay: Day) =>
-    membersNow -
-    sumBy(days, ([day, { channel }]) =>
-      day > lastDay ? countOf(channel, 'joins') - countOf(channel, 'leaves') : 0,
-    );
+    carriedOver + netJoins(days.filter(([day]) => day <= lastDay).map(([, totals]) => totals));
 
   const timeline = timelineOf(ledger, range);
   const before = rangeBefore(range);

@@ -87,14 +87,13 @@ export interface ReportPeriod extends Period {
   pipCollects: number;
 }
 
-export interface Report extends Timeline<ReportPeriod> {
+export interface RangeReport extends Timeline<ReportPeriod> {
   madeAt: Instant;
   /** Members at the end of the range. */
   members: number;
   before: { range: DayRange; counts: Counts; members: number };
   /** Visits by weekday, Sunday first, and by hour. */
   busyHours: number[][];
-  mix: MemberMix;
   coupons: CampaignFigures[];
   stampCards: StampCardFigures[];
   pips: PipFigures[];
@@ -104,6 +103,9 @@ export interface Report extends Timeline<ReportPeriod> {
   birthdays: SealedMonth[] | null;
   cashiers: CashierFigures[];
 }
+
+/** All that the Reports screen shows. The mix is asked for apart, as a new range does not change it. */
+export type Report = RangeReport & { mix: MemberMix };
 
 export interface CampaignReport extends Timeline {
   /** As in `StampCardFigures`, and empty for other kinds. */

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { Book, DayTotalsShard, MonthTotals, Totals } from '../activity/model';
 import { sumTotals } from '../activity/totals';
 import type { Day } from '../time';
@@ -8,7 +9,7 @@ export type Ledger = Record<Day, Totals>;
 
 type Shard = Pick<DayTotalsShard, 'day' | 'totals'>;
 
-export interface MonthKey {
+interface MonthKey {
   channelId: string;
   book: Book;
   month: string;
@@ -32,12 +33,19 @@ export function ledgerOf(months: MonthTotals[], shards: Shard[]): Ledger {
   return ledger;
 }
 
+export const netJoins = (days: Totals[]) =>
+  sumBy(days, ({ channel }) => (channel?.joins ?? 0) - (channel?.leaves ?? 0));
+
 /** A month's document with `shards` added to what it held. */
-export const foldIntoMonth = (key: MonthKey, shards: Shard[], held?: MonthTotals): MonthTotals => ({
-  ...key,
-  id: monthTotalsId(key),
-  days: JSON.stringify(ledgerOf(held ? [held] : [], shards)),
-});
+export function foldIntoMonth(key: MonthKey, shards: Shard[], held?: MonthTotals): MonthTotals {
+  const ledger = ledgerOf(held ? [held] : [], shards);
+  return {
+    ...key,
+    id: monthTotalsId(key),
+    days: JSON.stringify(ledger),
+    netJoins: netJoins(Object.values(ledger)),
+  };
+}
 
 export const daysIn = (ledger: Ledger, { from, to }: DayRange) =>
   Object.entries(ledger).filter(([day]) => day >= from && day <= to);

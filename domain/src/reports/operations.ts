@@ -9,7 +9,8 @@ import {
   type ExportedEntry,
   type ExportedMember,
   type ExportPage,
-  type Report,
+  type MemberMix,
+  type RangeReport,
   type TeamReport,
 } from './model';
 import { faultOf, RANGE_PRESETS } from './range';
@@ -36,7 +37,8 @@ const after = z
   .default(null);
 
 export const reportOperations = {
-  report: operation('owner', ranged).returning<Report>(),
+  report: operation('owner', ranged).returning<RangeReport>(),
+  'reports.memberMix': operation('owner', channel).returning<MemberMix>(),
   'reports.campaign': operation(
     'owner',
     channel.extend({ campaignId: id }),

@@ -48,6 +48,14 @@ describe('folding totals', () => {
     expect(await usedInMarch()).toBe(0);
   });
 
+  it('keeps the members of months that a report does not read, folded or not', async () => {
+    const members = async () => (await till.asOwner('report', { range: 'today' })).members;
+    server.advance(100 * DAY);
+    expect(await members()).toBe(1);
+    await fold();
+    expect(await members()).toBe(1);
+  });
+
   it('works off a backlog of many pages, however many sweeps run at once', async () => {
     await server.commit((work) => {
       for (const daysAgo of range(250))

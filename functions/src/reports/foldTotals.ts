@@ -18,7 +18,7 @@ async function fold({ db, firestore }: Context, due: QueryDocumentSnapshot<DayTo
   const month = foldIntoMonth(key, shards, held.data());
 
   const batch = firestore.batch();
-  if (held.exists) batch.update(held.ref, 'days', month.days, { lastUpdateTime: held.updateTime });
+  if (held.exists) batch.update(held.ref, { ...month }, { lastUpdateTime: held.updateTime });
   else batch.create(held.ref, month);
   for (const { ref, updateTime } of due) batch.delete(ref, { lastUpdateTime: updateTime });
   await unlessConflict(batch.commit());

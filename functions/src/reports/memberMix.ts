@@ -1,14 +1,13 @@
-import type { Member } from '@pipfold/domain/members/model';
 import { RECENCY_BANDS, type MemberMix } from '@pipfold/domain/reports/model';
 import { sum } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
 import { activeMembers, criteriaFor } from '../audiences/query';
-import type { SnapshotCall } from './readLedger';
+import type { Handler } from '../core/handler';
+import { atOneMoment, type SnapshotCall } from './readLedger';
 
 /** The bands have an audience's own bounds, so a pip to the lapsed reaches as many as were reported. */
-export async function readMemberMix(call: SnapshotCall): Promise<MemberMix> {
+async function readMemberMix(call: SnapshotCall): Promise<MemberMix> {
   const members = activeMembers(call, call.channel.id);
-  const count = async (query: Query<Member>) =>
+  const count = async (query: typeof members) =>
     (await call.snapshot.get(query.count())).data().count;
   const awaySince = (inactiveDays: number) =>
     criteriaFor(call, call.channel, { inactiveDays }).lastActiveBy;
@@ -27,3 +26,5 @@ export async function readMemberMix(call: SnapshotCall): Promise<MemberMix> {
   const total = sum(recency);
   return { total, tiers: { basic: total - silver - gold, silver, gold }, recency };
 }
+
+export const memberMix: Handler<'reports.memberMix'> = (call) => atOneMoment(call, readMemberMix);

@@ -2,7 +2,7 @@ import type { Book } from '@pipfold/domain/activity/model';
 import { ledgerOf } from '@pipfold/domain/reports/months';
 import { monthOf } from '@pipfold/domain/reports/range';
 import type { Day } from '@pipfold/domain/time';
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import { AggregateField, type Query, type Transaction } from 'firebase-admin/firestore';
 import type { ChannelCall } from '../core/handler';
 
 /** A call whose reads all see the database as it was at one moment. */
@@ -14,16 +14,25 @@ export const atOneMoment = <Result>(
   read: (call: SnapshotCall) => Promise<Result>,
 ) => call.firestore.runTransaction((snapshot) => read({ ...call, snapshot }), { readOnly: true });
 
-/** The channel's totals in one book, for `since` and every day after it. */
-export async function readLedger({ db, channel, snapshot }: SnapshotCall, book: Book, since: Day) {
-  async function inBook<Doc>(query: Query<Doc>) {
-    const ours = query.where('channelId', '==', channel.id).where('book', '==', book);
-    return (await snapshot.get(ours)).docs.map((doc) => doc.data());
-  }
+const inBook = <Doc>({ channel }: ChannelCall, book: Book, totals: Query<Doc>) =>
+  totals.where('channelId', '==', channel.id).where('book', '==', book);
+
+/** The channel's totals in one book: the months from `since` on, and all that is not yet folded. */
+export async function readLedger(call: SnapshotCall, book: Book, since: Day) {
+  const { db, snapshot } = call;
+  const read = async <Doc>(totals: Query<Doc>) =>
+    (await snapshot.get(inBook(call, book, totals))).docs.map((doc) => doc.data());
 
   const [months, shards] = await Promise.all([
-    inBook(db.monthTotals.where('month', '>=', monthOf(since))),
-    inBook(db.dayTotals.where('day', '>=', since)),
+    read(db.monthTotals.where('month', '>=', monthOf(since))),
+    read(db.dayTotals),
   ]);
   return ledgerOf(months, shards);
+}
+
+/** The members gained in the months that `readLedger` leaves out. */
+export async function membersCarriedOver(call: SnapshotCall, since: Day) {
+  const earlier = inBook(call, 'open', call.db.monthTotals.where('month', '<', monthOf(since)));
+  const sum = earlier.aggregate({ members: AggregateField.sum('netJoins') });
+  return (await call.snapshot.get(sum)).data().members;
 }

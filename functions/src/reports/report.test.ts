@@ -98,7 +98,6 @@ describe('days', () => {
       members: 0,
       coupons: [],
       pips: [],
-      mix: { total: 1 },
     });
   });
 });
@@ -112,14 +111,14 @@ describe('members', () => {
     await addMembers(1);
     server.advance(DAY);
 
-    const report = await reportOn();
-    expect(report.mix).toEqual({
+    const mix = await till.asOwner('reports.memberMix');
+    expect(mix).toEqual({
       total: 3,
       tiers: { basic: 2, silver: 0, gold: 1 },
       recency: [2, 0, 1, 0],
     });
     expect(await till.asOwner('resolveAudience', { audience: LAPSED })).toMatchObject({
-      count: lapsedMembers(report),
+      count: lapsedMembers({ mix }),
     });
   });
 
@@ -171,7 +170,7 @@ describe('access', () => {
     const other = await openTill({ server });
     await other.redeem(await other.showCoupon());
     const report = await reportOn();
-    expect([report.counts, report.mix.total]).toEqual([{ joins: 1 }, 1]);
+    expect([report.counts, report.members]).toEqual([{ joins: 1 }, 1]);
   });
 
   it('is for the owner alone', async () => {
@@ -179,6 +178,7 @@ describe('access', () => {
     const input = { range: 'today', audience: 'all', campaignId: await till.addCard() };
     for (const name of [
       'report',
+      'reports.memberMix',
       'reports.campaign',
       'reports.team',
       'reports.exportMembers',

@@ -1,13 +1,12 @@
 import { channelFigures } from '@pipfold/domain/reports/channelFigures';
 import { cashierFigures } from '@pipfold/domain/reports/figures';
-import type { Report } from '@pipfold/domain/reports/model';
+import type { RangeReport } from '@pipfold/domain/reports/model';
 import { totalsIn, type Ledger } from '@pipfold/domain/reports/months';
 import { rangeBefore, type DayRange } from '@pipfold/domain/reports/range';
 import type { Handler } from '../core/handler';
 import { readBirthdays } from './birthdays';
 import { campaignFigures } from './campaignFigures';
-import { readMemberMix } from './memberMix';
-import { atOneMoment, readLedger, type SnapshotCall } from './readLedger';
+import { atOneMoment, membersCarriedOver, readLedger, type SnapshotCall } from './readLedger';
 import { spanOf } from './span';
 import { readTeam } from './teamReport';
 
@@ -16,22 +15,21 @@ export async function reportFrom(
   call: SnapshotCall,
   range: DayRange,
   reading: Promise<Ledger>,
-): Promise<Report> {
+): Promise<RangeReport> {
   const summing = reading.then((ledger) => totalsIn(ledger, range));
-  const [ledger, totals, campaigns, mix, birthdays, team] = await Promise.all([
+  const [ledger, totals, campaigns, carriedOver, birthdays, team] = await Promise.all([
     reading,
     summing,
     summing.then((sum) => campaignFigures(call, sum)),
-    readMemberMix(call),
+    membersCarriedOver(call, rangeBefore(range).from),
     readBirthdays(call, range),
     readTeam(call),
   ]);
 
   return {
-    ...channelFigures(ledger, range, mix.total),
+    ...channelFigures(ledger, range, carriedOver),
     ...campaigns,
     cashiers: cashierFigures(totals, team),
-    mix,
     birthdays,
     madeAt: call.now,
   };

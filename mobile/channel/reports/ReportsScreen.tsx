@@ -34,7 +34,7 @@ export function ReportsScreen() {
   const { channel } = useOffice();
   const isWide = useIsWide();
   const range = fromRangeParam(useLocalSearchParams().range);
-  const { data: report, error, refetch, isPlaceholderData: isChanging } = useReport(range);
+  const { data: report, error, refetch, isChanging } = useReport(range);
   const description = useMemo(() => report && describeReport(report, channel), [report, channel]);
   const [exporting, setExporting] = useState(false);
 
