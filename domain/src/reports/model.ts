@@ -7,7 +7,7 @@ import type { DayRange, Grain } from './range';
 
 /** A pip's way from the Inbox to the till, and on to friends. */
 export const FUNNEL = ['reached', 'views', 'collects', 'collectsUsed', 'shares'] as const;
-export type FunnelStep = (typeof FUNNEL)[number];
+type FunnelStep = (typeof FUNNEL)[number];
 
 /** Where in a day's totals each kind of campaign is counted. */
 export const CAMPAIGN_SCOPES = { pip: 'pips', coupon: 'coupons', stampCard: 'stampCards' } as const;
@@ -44,17 +44,17 @@ export interface Timeline<Part extends Period = Period> {
   periods: Part[];
 }
 
-export interface CampaignFigures {
+interface CampaignFigures {
   id: string;
   title: string;
   counts: Counts;
 }
 
-export interface PipFigures extends CampaignFigures {
+interface PipFigures extends CampaignFigures {
   publishAt: Instant;
 }
 
-export interface StampCardFigures extends CampaignFigures {
+interface StampCardFigures extends CampaignFigures {
   /** How many of the cards started stand at one stamp, at two, and so on up to one short. */
   unfinished: number[];
 }
@@ -80,7 +80,7 @@ export interface MemberMix {
   recency: number[];
 }
 
-export interface ReportPeriod extends Period {
+interface ReportPeriod extends Period {
   /** Members at the period's end. */
   members: number;
   /** The collects that came from a pip. */

@@ -16,7 +16,7 @@ export const RANGE_PRESETS = [
   'lastMonth',
   'last12Months',
 ] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 /** A preset travels by name, so that the server's clock decides which day today is. */
 export type RangeChoice = RangePreset | DayRange;

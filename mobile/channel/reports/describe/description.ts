@@ -48,7 +48,7 @@ export interface Table {
 }
 
 /** Charts with the rows along one axis and a scale up the other. A `level` need not start at zero. */
-export type PlotKind = 'level' | 'lines' | 'columns' | 'stacked';
+type PlotKind = 'level' | 'lines' | 'columns' | 'stacked';
 
 export interface Block extends Table {
   title: string;

@@ -22,7 +22,7 @@ export function rangeText({ from, to }: DayRange) {
 }
 
 /** ISO 8601: a day, or two with a slash between. */
-export const plainRange = ({ from, to }: DayRange) => (from === to ? from : `${from}/${to}`);
+const plainRange = ({ from, to }: DayRange) => (from === to ? from : `${from}/${to}`);
 
 function periodHead(period: DayRange, grain: Grain): RowHead {
   const isMonth = grain === 'month';

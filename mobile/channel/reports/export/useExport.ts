@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-export interface Progress {
+interface Progress {
   done: number;
   total: number;
 }
 
-export interface ExportRun {
+interface ExportRun {
   onProgress: (progress: Progress) => void;
   /** Aborted when the owner cancels or leaves the screen. No file is offered after that. */
   signal: AbortSignal;
