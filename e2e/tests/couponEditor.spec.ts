@@ -47,7 +47,7 @@ test('an amount with a decimal comma is the same after the draft is reopened', a
 }) => {
   const { owner, channelId } = await newShop({ currency: 'EUR', timeZone: 'Europe/Berlin' });
   const office = await open(owner, '/office/coupon-editor', { channelId, locale: 'de-DE' });
-  await office.getByRole('radio', { name: 'Amount off' }).click();
+  await office.getByRole('radio', { name: 'Amount' }).click();
   await field(office, 'Amount').fill('1.250');
   await field(office, 'Coupon title').fill('Frühstück');
   await button(office, 'Next').click();

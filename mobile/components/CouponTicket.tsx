@@ -56,7 +56,7 @@ export function CouponTicket({ coupon, channel, note, spent, onPress, children }
           className="max-w-full text-center"
           style={{ color: ink }}
         >
-          {isFree ? value : t('coupons.ticket.off')}
+          {coupon.offer && (isFree ? value : t('coupons.ticket.off'))}
         </Text>
       </View>
       <TicketSeam stubColor={face} />
