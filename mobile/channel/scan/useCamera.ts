@@ -1,6 +1,6 @@
 import { useCameraPermissions, type PermissionResponse } from 'expo-camera';
+import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
 import { loadDecoder } from './loadDecoder';
 
 /** `blocked` is a refusal that only the system's settings can lift. */
@@ -26,7 +26,7 @@ export function useCamera() {
     setState('starting');
     const next = await startCamera(ask);
     setState(next);
-    if (next === 'blocked') await Linking.openSettings();
+    if (next === 'blocked') await openSettings();
   }
 
   return { state, retry: () => void retry(), fail: () => setState('failed') };
