@@ -12,6 +12,14 @@ interface Options {
   onPushesRefused?(refused: Notice[]): Promise<unknown>;
 }
 
+/** Reads one field and takes no locks, so that a till never waits for a send. */
+async function areMembers({ db, firestore }: Work, channelId: string, userIds: string[]) {
+  if (userIds.length === 0) return [];
+  const refs = userIds.map((userId) => db.memberships.doc(seatId(channelId, userId)));
+  const memberships = await firestore.getAll(...refs, { fieldMask: ['status'] });
+  return memberships.map((membership) => membership.data()?.status === 'active');
+}
+
 /**
  * Delivers `pip` to those of `userIds` who are still members, counts them as reached, and says what
  * became of each. The caller's commit must also record that their turn has been taken.
@@ -28,10 +36,12 @@ export async function deliverPip(
   const shared = { key: id, channel, ref, title, body: excerptOf(pip.body) };
   const notices = userIds.map((userId, index) => ({ ...shared, userId, ...personalise?.(index) }));
 
-  const memberships = await work.getAll(
-    userIds.map((userId) => work.db.memberships.doc(seatId(channel.id, userId))),
-  );
-  const forMembers = notices.filter((_, index) => memberships[index]?.status === 'active');
+  // The users are read now, beside the memberships, so that `deliver` need not wait for them.
+  const [isMember] = await Promise.all([
+    areMembers(work, channel.id, userIds),
+    work.getAll(userIds.map((userId) => work.db.users.doc(userId))),
+  ]);
+  const forMembers = notices.filter((_, index) => isMember[index]);
   const delivered = await deliver(work, forMembers, onPushesRefused);
 
   const count = delivered.filter((outcome) => outcome !== 'skipped').length;

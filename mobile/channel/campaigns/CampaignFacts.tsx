@@ -5,9 +5,11 @@ import { t } from 'i18next';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
 import { describeAudience } from '@/channel/audiences/describeAudience';
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
 import { formatDate, formatDateTime } from '@/lib/format/dates';
 import type { Fact } from './kindUi';
 
@@ -37,7 +39,15 @@ export function CampaignFacts({ facts }: Props) {
   return (
     <RowGroup>
       {facts.map(({ icon, label, value }) => (
-        <ListRow key={label} icon={icon} title={label} value={value} />
+        <View key={label} className="min-h-12 flex-row items-center gap-3 px-4 py-3">
+          <Icon icon={icon} tone="muted" />
+          <View className="flex-1 flex-row flex-wrap justify-between gap-x-4">
+            <Text variant="label">{label}</Text>
+            <Text variant="small" tone="muted" className="shrink">
+              {value}
+            </Text>
+          </View>
+        </View>
       ))}
     </RowGroup>
   );

@@ -1,5 +1,7 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { useIsUploading } from '@/lib/media/useImageUpload';
 import type { Publishing } from './usePublishing';
 
@@ -13,9 +15,9 @@ export function EditorFooter({ publishing, onPrevious, onNext }: Props) {
   return (
     <>
       {onPrevious && (
-        <Button
+        <IconButton
+          icon={ChevronLeft}
           label={t('campaigns.editor.previous')}
-          variant="secondary"
           disabled={publishing.isPending}
           onPress={onPrevious}
         />
