@@ -28,13 +28,13 @@ export type Patron = {
 
 const OCCASIONAL = {
   share: 55,
-  visitsPerDay: 0.035,
+  visitsPerDay: 0.028,
   staysDays: Infinity,
   tags: ['student', 'weekends'],
 };
 const HABITS = [
-  { share: 8, visitsPerDay: 0.3, staysDays: Infinity, tags: ['vip', 'early bird', 'neighbor'] },
-  { share: 22, visitsPerDay: 0.11, staysDays: Infinity, tags: ['oat milk', 'neighbor'] },
+  { share: 8, visitsPerDay: 0.6, staysDays: Infinity, tags: ['vip', 'early bird', 'neighbor'] },
+  { share: 22, visitsPerDay: 0.1, staysDays: Infinity, tags: ['oat milk', 'neighbor'] },
   { share: 15, visitsPerDay: 0.08, staysDays: 25, tags: [] },
   OCCASIONAL,
 ];

@@ -42,6 +42,7 @@ export async function playCafe(stage: Stage, customerId: string) {
   const morningOf = (day: number) => stage.moment(day, '09:00');
   const cafe = await openCafe(stage, morningOf(OPENING_DAY) - MINUTE);
   const patrons: Patron[] = [];
+  let known = 0;
 
   for (const [index, post] of [undefined, ...POSTS].entries()) {
     const next = POSTS[index];
@@ -62,9 +63,8 @@ export async function playCafe(stage: Stage, customerId: string) {
 
     const count =
       Math.ceil(((period.to - period.from) / DAY) * JOINS.perDay) + (post ? 0 : JOINS.atOpening);
-    patrons.push(
-      ...(await welcomePatrons(stage, cafe.channel, period, { count, known: patrons.length })),
-    );
+    patrons.push(...(await welcomePatrons(stage, cafe.channel, period, { count, known })));
+    known += count;
     await trade(stage, cafe, patrons, period);
     await playCustomer(stage, cafe, customerId, period);
     await partWays(stage, patrons, period);

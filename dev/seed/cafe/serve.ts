@@ -79,6 +79,7 @@ function stamp(visit: Visit, card: StampCard) {
 }
 
 export function serve(visit: Visit, card: StampCard) {
-  stamp(visit, card);
+  if (happens(0.12)) log(visit, { kind: 'checkedIn' });
+  else stamp(visit, card);
   redeemACoupon(visit);
 }
