@@ -112,4 +112,6 @@ export interface MonthTotals {
   month: string;
   /** Totals by day, as JSON: Firestore is several times slower to read them as nested maps. */
   days: string;
+  /** Joins less leaves, so that one aggregate gives the members at the start of any month. */
+  netJoins: number;
 }
