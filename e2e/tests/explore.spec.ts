@@ -74,6 +74,29 @@ test('lists offers by distance, then the other shops, within the radius and cate
   await expect(page.getByText('Distant Diner')).toBeVisible();
 });
 
+test('goes on to the furthest of more shops than a page holds', async ({ newShop, open }) => {
+  const { owner, channel } = await newShop({ name: 'Furthest', ...fromBrooklyn(9) });
+  for (const side of [1, -1]) {
+    const chain = await newShop({ name: `Nearest ${side}`, ...fromBrooklyn(0.2 - side * 0.1) });
+    for (let step = 1; step <= 13; step++) {
+      await chain.owner.call('channels.create', {
+        ...channel,
+        name: 'Branch',
+        ...fromBrooklyn(0.3, side * step * 0.5),
+      });
+    }
+  }
+  const page = await open(owner, '/explore', IN_BROOKLYN);
+  await page.getByRole('radio', { name: 'List' }).click();
+  await expect(shopCards(page).first()).toContainText('Nearest 1');
+
+  await shopCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText('Furthest')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});
+
 test('searches where the map was dragged to, and comes back to the device', async ({
   newShop,
   newPerson,

@@ -1,70 +1,98 @@
-import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
-import { distanceKm, type Circle, type Position } from '../places/geo';
+import { sortBy } from 'es-toolkit';
+import { geohashesOf, GLOBE, heightKmOf, kmToCell, quarters, type Cell } from '../places/cells';
+import { distanceKm, type Circle } from '../places/geo';
 import type { Channel } from './model';
 
 export const SEARCH_RADIUS_KM = { min: 1, usual: 10, max: 50 } as const;
 
 const PAGE_SIZE = 20;
-const FIRST_RING_KM = 0.3;
-// geofire measures its cells on an ellipsoid and distances on a sphere. They differ by up to 0.5%.
-const COVER_MARGIN = 1.01;
+// Larger figures save round trips and cost reads.
+const ROUND = { cells: 3, channelsPerCell: 5 };
 
 export type NearbyChannel = Channel & { distanceKm: number };
 
-/** How far a search has come. */
-export interface NearbySearch {
-  /** Every channel up to this distance is in `found`, along with some beyond it. */
-  reachedKm: number;
-  covered: GeohashRange[];
-  found: NearbyChannel[];
+type Cursor = [geohash: string, id: string];
+
+/** Asks for the channels from one geohash to another, ordered by geohash and then id. */
+export interface CellRead {
+  first: string;
+  last: string;
+  after: Cursor | undefined;
+  limit: number;
 }
 
-export const NEW_SEARCH: NearbySearch = { reachedKm: 0, covered: [], found: [] };
+type UnreadCell = Cell & { km: number; after?: Cursor };
 
-/** Reads the channels whose geohash is at least the range's start and below its end. */
-type ReadRange = (range: GeohashRange) => Promise<Channel[]>;
+/** How far a search has come. It is finished when no cell is unread. */
+interface NearbySearch {
+  /** Nearest first. */
+  unread: UnreadCell[];
+  found: NearbyChannel[];
+}
 
 export const nearestFirst = (a: NearbyChannel, b: NearbyChannel) =>
   a.distanceKm - b.distanceKm || (a.id < b.id ? -1 : 1);
 
 /** The channels that nothing unread can be nearer than, nearest first. */
-export const settledChannels = ({ found, reachedKm }: NearbySearch) =>
-  found.filter((channel) => channel.distanceKm <= reachedKm).sort(nearestFirst);
+export const settledChannels = ({ found, unread: [next] }: NearbySearch) =>
+  found.filter((channel) => channel.distanceKm < (next?.km ?? Infinity));
 
-const without = (ranges: GeohashRange[], [cutStart, cutEnd]: GeohashRange) =>
-  ranges
-    .flatMap(([start, end]): GeohashRange[] => [
-      [start, end < cutStart ? end : cutStart],
-      [start > cutEnd ? start : cutEnd, end],
-    ])
-    .filter(([start, end]) => start < end);
+const quartersIn = ({ center, radiusKm }: Circle, cell: Cell): UnreadCell[] =>
+  quarters(cell)
+    .map((quarter) => ({ ...quarter, km: kmToCell(center, quarter) }))
+    .filter(({ km }) => km <= radiusKm);
 
-async function addRing(search: NearbySearch, center: Position, reachedKm: number, read: ReadRange) {
-  const covered = [...search.covered];
-  const unread: GeohashRange[] = [];
-  const metres = reachedKm * 1000 * COVER_MARGIN;
-  for (const range of geohashQueryBounds([center.lat, center.lng], metres)) {
-    unread.push(...covered.reduce(without, [range]));
-    covered.push(range);
-  }
-
-  const ring = (await Promise.all(unread.map((range) => read(range)))).flat();
-  const measured = ring.map((channel) => ({ ...channel, distanceKm: distanceKm(center, channel) }));
-  return { reachedKm, covered, found: [...search.found, ...measured] };
+/** Begins with a few large cells, so that where shops are few one round trip finds them all. */
+export function startSearch(circle: Circle): NearbySearch {
+  const cover = (cell: Cell): UnreadCell[] =>
+    quartersIn(circle, cell).flatMap((part) =>
+      heightKmOf(part) > circle.radiusKm * 2 ? cover(part) : [part],
+    );
+  return { unread: sortBy(cover(GLOBE), ['km']), found: [] };
 }
 
+/** What is left to read of a cell after its `last` channel, in parts that can be read or left. */
+const restOf = (cell: Cell, last: Channel, circle: Circle) =>
+  quartersIn(circle, cell).flatMap((part): UnreadCell[] => {
+    const geohashes = geohashesOf(part);
+    if (geohashes.last < last.geohash) return [];
+    return [
+      { ...part, after: geohashes.first <= last.geohash ? [last.geohash, last.id] : undefined },
+    ];
+  });
+
 /**
- * Widens a search ring by ring until it has another page of channels or fills the circle. No
- * channel is read twice, so the cost follows the size of the page and not the size of the city.
+ * Widens a search until it has another page of channels or fills the circle. Each round reads a
+ * little of the ring of nearest cells, and quarters those that hold more. No channel is read twice,
+ * so the cost follows the size of the page and not the size of the city.
  */
-export async function widenSearch(from: NearbySearch, circle: Circle, read: ReadRange) {
-  const wanted = settledChannels(from).length + PAGE_SIZE;
-  let search = from;
-  while (search.reachedKm < circle.radiusKm && settledChannels(search).length < wanted) {
-    // Each ring is a round trip, so empty country is crossed in longer strides.
-    const stride = search.found.length < PAGE_SIZE / 4 ? 4 : 2;
-    const nextKm = Math.min(search.reachedKm * stride || FIRST_RING_KM, circle.radiusKm);
-    search = await addRing(search, circle.center, nextKm, read);
+export async function widenSearch(
+  search: NearbySearch,
+  circle: Circle,
+  read: (cell: CellRead) => Promise<Channel[]>,
+): Promise<NearbySearch> {
+  const wanted = settledChannels(search).length + PAGE_SIZE;
+  const limit = ROUND.channelsPerCell;
+  const unread = [...search.unread];
+  const found = [...search.found];
+
+  async function readCell(cell: UnreadCell) {
+    const channels = await read({ ...geohashesOf(cell), after: cell.after, limit });
+    const measured = channels.map((each) => ({
+      ...each,
+      distanceKm: distanceKm(circle.center, each),
+    }));
+    found.push(...measured.filter((channel) => channel.distanceKm <= circle.radiusKm));
+    const last = channels[limit - 1];
+    if (last) unread.push(...restOf(cell, last, circle));
   }
-  return search;
+
+  while (unread.length > 0 && settledChannels({ unread, found }).length < wanted) {
+    const neededKm = found[wanted - 1]?.distanceKm ?? Infinity;
+    const ring = unread.filter(({ km }) => km <= neededKm).length;
+    await Promise.all(unread.splice(0, Math.min(ring, ROUND.cells)).map(readCell));
+    unread.sort((a, b) => a.km - b.km);
+    found.sort(nearestFirst);
+  }
+  return { unread, found };
 }

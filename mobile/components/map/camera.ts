@@ -15,7 +15,7 @@ import { clamp } from 'es-toolkit';
 /** What a map of a given size shows. */
 export type Camera = { center: Position; zoom: number; width: number; height: number };
 
-export const ZOOM = { min: SHEET_LIMITS.minZoom, max: 18 };
+const ZOOM = { min: SHEET_LIMITS.minZoom, max: 18 };
 
 const reachOf = ({ width, height }: Pick<Camera, 'width' | 'height'>) =>
   Math.min(width, height) / 2;

@@ -2,9 +2,10 @@ import { listingKey, onShelf, type Shelf } from '@pipfold/domain/channels/listin
 import type { Category, Channel } from '@pipfold/domain/channels/model';
 import {
   nearestFirst,
-  NEW_SEARCH,
   settledChannels,
+  startSearch,
   widenSearch,
+  type CellRead,
 } from '@pipfold/domain/channels/nearby';
 import type { Circle } from '@pipfold/domain/places/geo';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -16,41 +17,33 @@ import { useDocs } from '@/lib/data/useDoc';
 import { useNow } from '@/lib/data/useNow';
 import { loadBackend } from '@/lib/firebase/load';
 
-const CHANNELS_PER_READ = 200;
 const USUAL_SHOPS = 3;
 
-async function readRange(
-  listing: string,
-  [start, end]: [string, string],
-  after?: Channel,
-): Promise<Channel[]> {
+async function readCell(listing: string, { first, last, after, limit }: CellRead) {
   const backend = await loadBackend();
-  const channels = (await backend.read({
+  return (await backend.read({
     collection: 'channels',
     where: [
       ['listings', 'array-contains', listing],
-      ['geohash', '>=', start],
-      ['geohash', '<', end],
+      ['geohash', '>=', first],
+      ['geohash', '<=', last],
     ],
     orderBy: ['geohash', 'asc'],
-    after: after && [after.geohash, after.id],
-    limit: CHANNELS_PER_READ,
+    after,
+    limit,
   })) as Channel[];
-
-  const last = channels[CHANNELS_PER_READ - 1];
-  return last ? [...channels, ...(await readRange(listing, [start, end], last))] : channels;
 }
 
 // Never mark this query for offline use: its key holds the person's location.
 function useShelf(shelf: Shelf, circle: Circle, category: Category | null) {
   const listing = listingKey(shelf, category);
+  const start = startSearch(circle);
   return useInfiniteQuery({
     queryKey: queryKeys.nearby(listing, circle),
-    queryFn: ({ pageParam }) =>
-      widenSearch(pageParam, circle, (range) => readRange(listing, range)),
-    initialPageParam: NEW_SEARCH,
-    getNextPageParam: (search) => (search.reachedKm < circle.radiusKm ? search : undefined),
-    select: ({ pages }) => settledChannels(pages.at(-1) ?? NEW_SEARCH),
+    queryFn: ({ pageParam }) => widenSearch(pageParam, circle, (cell) => readCell(listing, cell)),
+    initialPageParam: start,
+    getNextPageParam: (search) => (search.unread.length > 0 ? search : undefined),
+    select: ({ pages }) => settledChannels(pages.at(-1) ?? start),
     subscribed: useIsFocused(),
   });
 }

@@ -10,7 +10,7 @@ import {
 
 const PATIENCE = 15 * SECOND;
 
-export type LocationProblem = 'denied' | 'unavailable';
+type LocationProblem = 'denied' | 'unavailable';
 
 export type Located =
   { position: Position; problem?: undefined } | { position?: undefined; problem: LocationProblem };
