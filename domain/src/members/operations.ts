@@ -11,8 +11,6 @@ const someTags = z.array(tag).max(TAG_LIMITS.perMember).default([]);
 
 export const tagForm = z.object({ tag });
 
-export const noteForm = z.object({ note: paragraphs(0, MEMBER_LIMITS.noteLength) });
-
 export const memberOperations = {
   'members.join': operation('signedIn', atChannel).returning<{ memberNo: string }>(),
   'members.leave': operation('signedIn', atChannel),
@@ -38,7 +36,10 @@ export const memberOperations = {
       tier: tier.optional(),
     }),
   ).returning<{ count: number }>(),
-  'members.saveNote': operation('owner', noteForm.extend({ channelId: id, userId: id })),
+  'members.saveNote': operation(
+    'owner',
+    atChannel.extend({ userId: id, note: paragraphs(0, MEMBER_LIMITS.noteLength) }),
+  ),
 
   'members.countTags': operation(
     'owner',

@@ -17,7 +17,7 @@ export interface Notice {
 }
 
 /** `skipped` means that the account no longer exists. */
-export type DeliveryOutcome = 'pushed' | NoPushReason | 'skipped';
+type DeliveryOutcome = 'pushed' | NoPushReason | 'skipped';
 
 interface Push {
   notice: Notice;

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 /** `unasked` also covers a refusal after which the system still lets us ask. */
-export type Permission = 'granted' | 'unasked' | 'blocked' | 'unsupported';
+type Permission = 'granted' | 'unasked' | 'blocked' | 'unsupported';
 
 function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) {
   if (granted) return 'granted';

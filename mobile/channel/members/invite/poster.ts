@@ -11,6 +11,7 @@ const STEPS = ['scan', 'join', 'show'] as const;
 const styleOf = ({ face, ink, strip, earned }: (typeof cardThemes.light)[CardTheme]) => `<style>
 @page { margin: 12mm }
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+html { background: #fff }
 main {
   position: relative; display: flex; flex-direction: column; justify-content: space-between;
   width: 180mm; height: 250mm; margin: auto; padding: 13mm 13mm 9mm; border-radius: 10mm 0 10mm 10mm;

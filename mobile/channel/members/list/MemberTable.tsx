@@ -13,8 +13,8 @@ import { lastVisitText } from '../lastVisitText';
 import { TagBadges } from './TagBadges';
 
 const COLUMNS = {
-  member: 'flex-[3]',
-  tags: 'hidden flex-[3] lg:flex',
+  member: 'min-w-36 flex-[3]',
+  tags: 'flex-[3]',
   tier: 'w-20',
   points: 'w-16 pe-3 text-right',
   lastVisit: 'w-[12%] min-w-24',
