@@ -7,7 +7,7 @@ import { operation } from '../operation';
 import { pipDraft } from './draft';
 import type { Trial } from './lift';
 
-export type Recipient = Pick<Member, 'userId' | 'displayName' | 'memberNo' | 'status'>;
+type Recipient = Pick<Member, 'userId' | 'displayName' | 'memberNo' | 'status'>;
 
 const { search, after } = memberOperations['members.list'].input.shape;
 
