@@ -72,7 +72,7 @@ export function DataTable({ block: { title, subject, columns, rows } }: Props) {
             <View
               key={label}
               role="cell"
-              className={stacked ? 'min-w-[33%] pe-1' : 'items-end'}
+              className={stacked ? 'min-w-[100px] pe-2' : 'items-end'}
               style={stacked ? undefined : { flex: widths[column] }}
             >
               {stacked && (

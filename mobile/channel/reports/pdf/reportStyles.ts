@@ -57,6 +57,7 @@ export const reportStyles = (theme: CardTheme) =>
     tbody th, td { border-top: 1px solid ${colors.line}; vertical-align: middle; }
     tbody th { min-width: 90px; }
     td { white-space: nowrap; }
+    body > table th, body > table td { padding-block: 1.5px; }
     .measured div { display: flex; align-items: center; gap: 4px; }
     .measured b { min-width: 22px; }
     .bars .measured, .donut .measured { width: 36%; }
