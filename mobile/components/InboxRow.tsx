@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useNow } from '@/lib/data/useNow';
 import { formatRelative } from '@/lib/format/dates';
-import { radii } from '@/lib/theme/tokens';
 import { ChannelLogo } from './ChannelLogo';
 import { Badge } from './ui/Badge';
 import { IconDisc } from './ui/IconDisc';
@@ -31,7 +30,8 @@ const MARKS: Record<InboxItem['kind'], { icon: LucideIcon; tone: Tone } | null> 
 };
 
 const ROW = 'flex-row items-start gap-3 p-4';
-const THUMBNAIL = { width: 56, height: 56, borderRadius: radii.input };
+// As tall as the two lines beside it, so that a row keeps its height when the picture arrives.
+const THUMBNAIL = { width: 64, height: 40, borderRadius: 8 };
 
 type Props = {
   item: Pick<InboxItem, 'channel' | 'kind' | 'title' | 'body' | 'sentAt' | 'readAt'>;
@@ -74,25 +74,22 @@ export function InboxRow({ item, imageUrl, outcome, onPress }: Props) {
             />
           )}
         </View>
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 gap-0.5">
-            <Text
-              weight={isUnread ? 'semibold' : 'regular'}
-              tone={outcome ? 'muted' : 'ink'}
-              numberOfLines={2}
-            >
-              {item.title}
-            </Text>
-            {item.body ? (
-              <Text
-                variant="small"
-                tone="muted"
-                numberOfLines={item.kind === 'pip' ? 2 : undefined}
-              >
-                {item.body}
-              </Text>
-            ) : null}
-          </View>
+        <Text
+          weight={isUnread ? 'semibold' : 'regular'}
+          tone={outcome ? 'muted' : 'ink'}
+          numberOfLines={2}
+        >
+          {item.title}
+        </Text>
+        <View className="flex-row gap-3">
+          <Text
+            variant="small"
+            tone="muted"
+            numberOfLines={item.kind === 'pip' ? 2 : undefined}
+            className="flex-1"
+          >
+            {item.body}
+          </Text>
           {imageUrl ? (
             <View className={clsx(outcome && 'opacity-50')}>
               <Image source={imageUrl} recyclingKey={imageUrl} alt="" style={THUMBNAIL} />
