@@ -16,7 +16,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['mobile', 'dev'],
   testMatch: ['**/*.test.tsx'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', './mobile/test/nativeModules.ts'],
+  setupFiles: ['./mobile/test/nativeModules.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
   transform: {
     '\\.m?[jt]sx?$': [

@@ -3,21 +3,13 @@ import { mkdir, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { bundleServer, PRODUCTION_ENTRY } from '@pipfold/functions/build/bundle';
 import { PROJECT_ID } from '../addresses';
+import { RELEASE_SETTINGS } from '../checks/releaseSettings';
 import { exportApp } from '../stack/app';
 import { fromRoot } from '../stack/paths';
 import { runCommand } from './runCommand';
 
 const OUTPUT = fromRoot('dist/bundle-check');
 const DEV_ONLY_TEXT = [PROJECT_ID, '@example.test'];
-
-const RELEASE_SETTINGS = {
-  EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
-  EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN: 'pipfold.invalid',
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-release',
-  EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
-  EXPO_PUBLIC_FUNCTIONS_REGION: 'us-central1',
-  EXPO_PUBLIC_LINK_ORIGIN: 'https://pipfold.invalid',
-};
 
 const isDevOnly = (source: string) =>
   /(^|\/)(dev|e2e|bench|test)\/|\.test\./.test(source.replace(fromRoot(), '')) &&

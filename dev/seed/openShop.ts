@@ -15,7 +15,7 @@ export type ShopProfile = Omit<ChannelForm, 'timeZone' | 'currency'> & {
 };
 export type PipPlan = Partial<PipDraft> & { title: string; scene: Scene };
 
-const LOYALTY = { pointsPerVisit: 10, silverAt: 120, goldAt: 260 };
+const LOYALTY = { pointsPerVisit: 10, silverAt: 80, goldAt: 350 };
 
 /** Creates a channel with its logo, and gives the owner's ways to publish in it. */
 export async function openShop(

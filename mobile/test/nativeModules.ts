@@ -1,4 +1,5 @@
 // Stand-ins for the native code that jest-expo does not cover, the library's own where it has one.
+import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
