@@ -80,7 +80,6 @@ export default {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
-    'expo-localization',
     '@react-native-community/datetimepicker',
   ],
 } satisfies ExpoConfig;

@@ -1,7 +1,5 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { toggleState } from '@/lib/platform/controlProps';
 import { Icon } from './Icon';
@@ -12,15 +10,11 @@ type Props = {
   selected?: boolean;
   icon?: LucideIcon;
   onPress?: () => void;
-  /** Makes the whole chip a button that removes it. */
-  onRemove?: () => void;
 };
 
 /** A filter or a tag. The pill is 36 high inside a target of 44. */
-export function Chip({ label, selected, icon, onPress, onRemove }: Props) {
-  const { t } = useTranslation();
+export function Chip({ label, selected, icon, onPress }: Props) {
   const tone = selected ? 'accent' : 'ink';
-  const press = onRemove ?? onPress;
   const pill = (
     <View
       className={clsx(
@@ -32,17 +26,16 @@ export function Chip({ label, selected, icon, onPress, onRemove }: Props) {
       <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
         {label}
       </Text>
-      {onRemove && <Icon icon={X} size={14} tone={tone} strokeWidth={2} />}
     </View>
   );
 
-  if (!press) return pill;
+  if (!onPress) return pill;
   return (
     <Pressable
       role="button"
-      aria-label={onRemove ? t('common.removeNamed', { name: label }) : label}
-      {...toggleState(onRemove ? undefined : selected)}
-      onPress={() => press()}
+      aria-label={label}
+      {...toggleState(selected)}
+      onPress={() => onPress()}
       className="max-w-full rounded-full hover:opacity-80 active:opacity-60"
     >
       {pill}

@@ -8,7 +8,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useIsWide } from './useIsWide';
 
-const WIDTHS = { narrow: 'max-w-narrow', wide: 'max-w-wide', full: '' };
+const WIDTHS = { narrow: 'max-w-narrow', wide: 'max-w-wide' };
 
 type Props = ScreenHeaderProps & {
   /** Buttons that stay in view, above the keyboard too. */

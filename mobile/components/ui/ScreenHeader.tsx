@@ -3,12 +3,14 @@ import { router, usePathname } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AccountButtons } from '@/shell/AccountButtons';
 import { homeOf } from '@/shell/destinations';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
+
+const LARGE_TITLE_FROM = 360;
 
 export type ScreenHeaderProps = {
   title: string;
@@ -23,6 +25,8 @@ export type ScreenHeaderProps = {
 export function ScreenHeader({ title, subtitle, root, actions, onBack }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
+  const hasLargeTitle = isWide || (root && width >= LARGE_TITLE_FROM);
   const pathname = usePathname();
   // A screen that a link opened has nothing behind it.
   const goBack = () => (router.canGoBack() ? router.back() : router.replace(homeOf(pathname)));
@@ -31,11 +35,11 @@ export function ScreenHeader({ title, subtitle, root, actions, onBack }: ScreenH
     <View className={clsx('flex-row items-center gap-3 px-4', isWide ? 'pb-4 pt-7' : 'py-3')}>
       {!root && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack ?? goBack} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
-        <View className={root ? 'min-w-[140px] flex-1' : 'min-w-[96px] flex-1'}>
+        <View className={root ? 'min-w-[8rem] flex-1' : 'min-w-[6rem] flex-1'}>
           <Text
             role="heading"
             aria-level={1}
-            variant={root || isWide ? 'display' : 'title'}
+            variant={hasLargeTitle ? 'display' : 'title'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >

@@ -12,7 +12,6 @@ export type TextFieldProps = InputProps<string> &
   Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'> & {
     /** Shows how much of `maxLength` is used. */
     counter?: boolean;
-    prefix?: string;
     suffix?: string;
     ref?: Ref<TextInput>;
   };
@@ -25,7 +24,6 @@ export function TextField({
   hint,
   error,
   counter,
-  prefix,
   suffix,
   className,
   onFocus,
@@ -48,11 +46,6 @@ export function TextField({
           input.editable === false && 'opacity-60',
         )}
       >
-        {prefix ? (
-          <Text tone="muted" className="-me-1.5 ps-3.5">
-            {prefix}
-          </Text>
-        ) : null}
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}

@@ -1,9 +1,16 @@
 import type { CardTheme } from '@pipfold/domain/channels/model';
 import { cardThemes } from '@pipfold/domain/look/cardThemes';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { chartColors, palettes } from './tokens';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** In a browser `useColorScheme` subscribes anew on each render, and can miss a change. */
+export const useScheme = create<keyof typeof palettes>((set) => {
+  Appearance.addChangeListener(() => set(systemScheme()));
+  return systemScheme();
+});
 
 export const useColors = () => palettes[useScheme()];
 
