@@ -33,6 +33,7 @@ test(
 
     await button(second, 'Collect Opening week').click();
     await expect(second.getByText('Fully claimed')).toBeVisible();
+    await expect(office.getByRole('group', { name: 'Left to collect' })).toContainText('0 of 1');
     await second.reload();
     await expect(second.getByText('Fully claimed')).toBeVisible();
     await second.goto('/');
