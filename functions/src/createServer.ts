@@ -101,5 +101,3 @@ export function createServer(services: Services) {
     sweep: () => runToEnd((context) => runSweeps(context, sweeps)),
   };
 }
-
-export type Server = ReturnType<typeof createServer>;
