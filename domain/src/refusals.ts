@@ -81,7 +81,6 @@ export type RefusalCode =
   | 'alreadyCheckedIn'
   | 'cannotServeSelf'
   | 'undoTooLate'
-  | 'undoNotLatest'
   | 'alreadyUndone'
   // Reports
   | 'rangeReversed'

@@ -1,8 +1,10 @@
 import { isRefusal } from '@pipfold/domain/refusals';
 import { addDays, dayOf } from '@pipfold/domain/time';
+import { maxBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { publishPip } from './campaigns';
 import { publishCoupon } from './coupons';
+import { isOnCard } from './recount';
 import { createTestServer } from './testServer';
 import { openTill } from './till';
 
@@ -41,6 +43,14 @@ export async function openHistory({ timeZone, start }) {
     diary.findLast((fact) => fact.person === person && ['join', 'leave'].includes(fact.kind))
       ?.kind === 'join';
   note('join', { person: till.member });
+
+  function stampsOnLatest(person, card) {
+    const stamps = diary.filter(
+      (fact) => isOnCard(fact) && fact.person === person && fact.card === card,
+    );
+    const latest = maxBy(stamps, ({ run }) => run.at)?.run;
+    return stamps.filter(({ run }) => run === latest);
+  }
 
   /** With `twice`, the request is sent again as if its answer had been lost. */
   async function send({ twice }, user, name, input) {
@@ -103,18 +113,18 @@ export async function openHistory({ timeZone, start }) {
       const { person, cashier } = move;
       const card = nth(cards, move.pick);
       const answer = await serve(move, 'addStamp', { userId: person.id, stampCardId: card.id });
-      const held = standing('stamp').filter(
-        (stamp) => stamp.person === person && stamp.card === card,
-      );
-      const latest = held.at(-1)?.run;
-      const hasRoom = latest && held.filter(({ run }) => run === latest).length < card.size;
-      const run = hasRoom ? latest : { card, at: server.clock.time, progressId: answer.run.id };
+      const stamps = stampsOnLatest(person, card);
+      const hasRoom = stamps.length > 0 && stamps.length < card.size;
+      const run = hasRoom
+        ? stamps[0].run
+        : { card, at: server.clock.time, progressId: answer.run.id };
       note('stamp', { person, cashier, entryId: answer.entryId, card, run });
     },
     async reward(move) {
       const stamp = nth(standing('stamp'), move.pick);
       if (!stamp) return;
       await serve(move, 'counter.giveReward', { progressId: stamp.run.progressId });
+      stamp.run.rewarded = true;
       note('reward', { person: stamp.person, cashier: move.cashier, card: stamp.card });
     },
     async checkIn(move) {
@@ -125,6 +135,11 @@ export async function openHistory({ timeZone, start }) {
       const action = nth([...standing('redeem'), ...standing('stamp')], move.pick);
       if (!action) return;
       await send(move, owner, 'counter.undo', { channelId, entryId: action.entryId });
+      if (action.kind === 'stamp') {
+        const spare = stampsOnLatest(action.person, action.card).at(-1);
+        if (spare.run.rewarded) action.keptOnCard = true;
+        else spare.run = action.run;
+      }
       action.undone = true;
       note('undo', { cashier: owner });
     },

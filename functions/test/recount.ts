@@ -17,6 +17,10 @@ const METRIC_OF_FACT = {
 
 const AT_THE_TILL = ['redeem', 'stamp', 'reward', 'checkIn'];
 
+/** A stamp that is undone too late to come off its card still fills its place there. */
+export const isOnCard = ({ kind, undone, keptOnCard }) =>
+  kind === 'stamp' && (!undone || keptOnCard);
+
 /** Counts a history's diary from scratch. It shares no code with the totals or the report. */
 export function recount(diary, zone) {
   const local = ({ at }) => DateTime.fromMillis(at, { zone });
@@ -27,9 +31,10 @@ export function recount(diary, zone) {
   const visits = uniqBy(ofKind(...AT_THE_TILL), (fact) => `${fact.person.id} ${dayOf(fact)}`).map(
     ({ at, person }) => ({ at, person }),
   );
-  const runs = uniq(ofKind('stamp').map(({ run }) => run)).map((run) => ({
+  const onCards = diary.filter(isOnCard);
+  const runs = uniq(onCards.map(({ run }) => run)).map((run) => ({
     ...run,
-    stamps: ofKind('stamp').filter((stamp) => stamp.run === run).length,
+    stamps: onCards.filter((stamp) => stamp.run === run).length,
   }));
   const counting = (metric, items) => items.map((item) => ({ ...item, metric }));
   const marks = [

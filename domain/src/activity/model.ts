@@ -15,6 +15,16 @@ interface StampCardFacts {
   progressId: string;
 }
 
+/** Where a stamp stands on its card. */
+export interface StampPlace {
+  stampCardId: string;
+  /** 1 for the card's first stamp. */
+  stamps: number;
+  stampsRequired: number;
+  /** The day on which the card was started. */
+  cohortDay: Day;
+}
+
 /** Something that happened to one member. It is counted, and written to the activity log. */
 export type MemberEvent =
   | { kind: 'joined' }
@@ -24,10 +34,11 @@ export type MemberEvent =
   | { kind: 'checkedIn' }
   | ({ kind: 'collected' } & CouponFacts)
   | ({ kind: 'redeemed'; instanceId: string; cohortDay: Day } & CouponFacts)
-  | ({ kind: 'stamped'; stamps: number; stampsRequired: number; cohortDay: Day } & StampCardFacts)
+  | ({ kind: 'stamped' } & StampPlace & StampCardFacts)
   | ({ kind: 'rewarded'; reward: string } & StampCardFacts)
   | { kind: 'pointsAdjusted'; points: number; reason: string }
-  | { kind: 'undone'; undid: 'stamped' | 'redeemed'; title: string };
+  /** `keptOnCard` is set for a stamp whose card had to stay full. */
+  | { kind: 'undone'; undid: 'stamped' | 'redeemed'; title: string; keptOnCard?: StampPlace };
 
 /** Something that happened to a pip. It is only counted. */
 export interface PipEvent {

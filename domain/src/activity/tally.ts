@@ -1,5 +1,5 @@
 import type { Day } from '../time';
-import type { Book, Counts, MemberEvent, Moment, PipEvent, Totals } from './model';
+import type { Book, Counts, MemberEvent, Moment, PipEvent, StampPlace, Totals } from './model';
 
 /** What one event adds to one day of one book. */
 export interface Tally {
@@ -25,6 +25,16 @@ function across(counts: Counts, subjects: Partial<Record<Scope, string | null>> 
 const open = (day: Day, totals: Totals): Tally => ({ book: 'open', day, totals });
 
 const bookOf = ({ sealed }: { sealed: boolean }): Book => (sealed ? 'sealed' : 'open');
+
+/** What a stamp adds to the figures of the day on which its card was started. */
+function tallyOnCard({ stampCardId, stamps, stampsRequired, cohortDay }: StampPlace) {
+  const milestone = (counts: Counts) => across(counts, { stampCards: stampCardId });
+  return open(cohortDay, {
+    stampsReached: { [stampCardId]: { [stamps]: 1 } },
+    ...(stamps === 1 && milestone({ cardsStarted: 1 })),
+    ...(stamps === stampsRequired && milestone({ cardsCompleted: 1 })),
+  });
+}
 
 /** The one definition of how an event counts. */
 export function tally(event: CountedEvent): Tally[] {
@@ -59,23 +69,18 @@ export function tally(event: CountedEvent): Tally[] {
       ];
     }
     case 'stamped': {
-      const stampCards = event.stampCardId;
-      const milestone = (counts: Counts) => across(counts, { stampCards });
-      return [
-        open(day, across({ stamps: 1 }, { stampCards, cashiers: event.cashierId })),
-        open(event.cohortDay, {
-          stampsReached: { [stampCards]: { [event.stamps]: 1 } },
-          ...(event.stamps === 1 && milestone({ cardsStarted: 1 })),
-          ...(event.stamps === event.stampsRequired && milestone({ cardsCompleted: 1 })),
-        }),
-      ];
+      const subjects = { stampCards: event.stampCardId, cashiers: event.cashierId };
+      return [open(day, across({ stamps: 1 }, subjects)), tallyOnCard(event)];
     }
     case 'rewarded': {
       const subjects = { stampCards: event.stampCardId, cashiers: event.cashierId };
       return [open(day, across({ rewards: 1 }, subjects))];
     }
     case 'undone':
-      return [open(day, across({ undos: 1 }, { cashiers: event.cashierId }))];
+      return [
+        open(day, across({ undos: 1 }, { cashiers: event.cashierId })),
+        ...(event.keptOnCard ? [tallyOnCard(event.keptOnCard)] : []),
+      ];
     case 'pointsAdjusted':
       return [];
   }

@@ -59,6 +59,16 @@ export function withStamp(stamping: Stamping): StampProgress {
     : { ...stamped, state: 'complete', completedAt: now };
 }
 
+/**
+ * The run that loses a stamp when one on `own` is undone. Only the latest run takes stamps, so an
+ * earlier full one stays full and the latest pays for it. Null if the latest has none to give.
+ */
+export function runToTakeStampFrom(own: StampProgress, latest: StampProgress, now: Instant) {
+  if (progressStateAt(own, now) === 'expired') return own;
+  const state = progressStateAt(latest, now);
+  return state === 'collecting' || state === 'complete' ? latest : null;
+}
+
 /** A run with only the stamps given at these times, or null if none is left. */
 export function withOnlyStamps(
   progress: StampProgress,

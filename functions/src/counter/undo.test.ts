@@ -94,13 +94,55 @@ describe('undoing a stamp', () => {
     await expectRefusal(till.stamp(card), 'stampAlreadyAdded');
   });
 
-  it('is refused once the card is rewarded or followed by another', async () => {
-    const [, , third, fourth] = await till.stampTimes(card, 4);
-    await expectRefusal(undoAsOwner(third), 'undoNotLatest');
-
-    await till.undo(fourth);
+  it('of a rewarded card takes a stamp from the card that followed it', async () => {
+    const [first, , third] = await till.stampTimes(card, 5);
     await till.giveReward(third);
-    await expectRefusal(undoAsOwner(third), 'undoNotLatest');
+    await undoAsOwner(first);
+
+    expect(await till.progresses()).toMatchObject([
+      { state: 'rewarded', stamps: 3 },
+      { state: 'collecting', stamps: 1 },
+    ]);
+    expect(await till.totals()).toMatchObject({
+      channel: { stamps: 4, cardsStarted: 2, cardsCompleted: 1 },
+      stampsReached: { [card]: { 1: 2, 2: 1, 3: 1 } },
+    });
+  });
+
+  it('of a rewarded card with none after it takes back all but the full card', async () => {
+    const stamps = await till.stampTimes(card, 3);
+    server.advance(DAY);
+    await till.giveReward(stamps[2]);
+    for (const stamp of stamps) await undoAsOwner(stamp);
+
+    expect(await till.progresses()).toMatchObject([{ state: 'rewarded', stamps: 3 }]);
+    expect(await till.walletCard()).toMatchObject({ points: 10 });
+    expect(await till.totals('2027-03-10')).toMatchObject({
+      channel: { stamps: 0, visits: 0, cardsStarted: 1, cardsCompleted: 1 },
+    });
+  });
+
+  it('leaves no reward to claim when two cards are undone from the oldest stamp on', async () => {
+    for (const stamp of await till.stampTimes(card, 6)) await undoAsOwner(stamp);
+
+    expect([await till.progresses(), await till.inbox()]).toEqual([[], []]);
+    expect(await readAll(server.db.stampEvents)).toEqual([]);
+    expect(await till.totals()).toMatchObject({
+      channel: { stamps: 0, cardsStarted: 0, cardsCompleted: 0 },
+    });
+  });
+
+  it('of an expired card costs the next card nothing', async () => {
+    const brief = await till.addCard({ expiryDays: 1 });
+    const [first] = await till.stampTimes(brief, 2);
+    server.advance(2 * DAY);
+    await till.stamp(brief);
+    await undoAsOwner(first);
+
+    expect(await till.progresses()).toMatchObject([
+      { state: 'expired', stamps: 1 },
+      { state: 'collecting', stamps: 1 },
+    ]);
   });
 
   it('does not bring an expired card back', async () => {

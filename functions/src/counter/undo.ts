@@ -5,6 +5,7 @@ import { amend, record } from '../activity/recorder';
 import { markDue } from '../automations/markDue';
 import type { Handler } from '../core/handler';
 import { once } from '../core/once';
+import { requireOwn } from '../core/requireOwn';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { takeBackVisit } from '../loyalty/takeBackVisit';
@@ -23,20 +24,24 @@ export const undo: Handler<'counter.undo'> = (call, { channelId, entryId }) =>
   transact(
     call,
     once(call, async (work) => {
-      const entry = await work.get(work.db.activity.doc(entryId));
-      if (entry?.channelId !== channelId || !isUndoable(entry)) refuse('notFound');
+      const entry = requireOwn(call, await work.get(work.db.activity.doc(entryId)));
+      if (!isUndoable(entry)) refuse('notFound');
       const obstacle = undoObstacle(entry, call.role, work.now);
       if (obstacle) refuse(obstacle);
       const member = entry.userId && (await work.get(memberRef(call, entry.userId)));
       if (!member) refuse('notFound');
 
-      if (entry.kind === 'stamped') await takeBackStamp(work, entry, member.userId);
-      else await takeBackUse(work, entry.instanceId);
+      if (entry.kind === 'redeemed') await takeBackUse(work, entry.instanceId);
+      const keptOnCard = entry.kind === 'stamped' && (await takeBackStamp(work, entry));
       amend(work, entry, { undone: true });
       await takeBackVisit(work, call, member, entry);
 
-      const { kind: undid, title } = entry;
-      record(work, call.channel, servedBy(call, member), { kind: 'undone', undid, title });
+      record(work, call.channel, servedBy(call, member), {
+        kind: 'undone',
+        undid: entry.kind,
+        title: entry.title,
+        ...(keptOnCard && { keptOnCard }),
+      });
       markDue(work, channelId, member.userId);
     }),
   );

@@ -1,7 +1,9 @@
-import type { ActivityEntry } from '@pipfold/domain/activity/model';
+import type { ActivityEntry, StampPlace } from '@pipfold/domain/activity/model';
 import { heldId } from '@pipfold/domain/ids';
 import { refuse } from '@pipfold/domain/refusals';
-import { withOnlyStamps } from '@pipfold/domain/stamps/progress';
+import type { StampProgress } from '@pipfold/domain/stamps/model';
+import { runToTakeStampFrom, withOnlyStamps } from '@pipfold/domain/stamps/progress';
+import { pick } from 'es-toolkit';
 import { amend } from '../activity/recorder';
 import type { Work } from '../core/work';
 import { latestProgress } from './queries';
@@ -9,33 +11,42 @@ import { rewardNoticeKey } from './rewardNotice';
 
 type Stamp = Extract<ActivityEntry, { kind: 'stamped' }>;
 
-/** Lifts one stamp off its card. Those after it move up, and a card left empty is removed. */
-export async function takeBackStamp(work: Work, stamp: Stamp, userId: string) {
+/** Takes the nth stamp off a run and returns it. Later ones move up, and an empty run is removed. */
+async function liftStamp(work: Work, run: StampProgress, nth: number) {
   const { db, now } = work;
-  const progress = await latestProgress(work, stamp.stampCardId, userId);
-  if (progress?.id !== stamp.progressId || progress.state === 'rewarded') refuse('undoNotLatest');
-
   const entries = await work.query(
-    db.activity.where('progressId', '==', progress.id).where('undone', '==', false),
+    db.activity.where('progressId', '==', run.id).where('undone', '==', false),
   );
-  const kept = entries
-    .filter((entry) => entry.kind === 'stamped')
-    .filter(({ id }) => id !== stamp.id);
-  for (const later of kept.filter(({ stamps }) => stamps > stamp.stamps)) {
+  const onCard = entries.filter((entry) => entry.kind === 'stamped');
+  for (const later of onCard.filter(({ stamps }) => stamps > nth)) {
     amend(work, later, { stamps: later.stamps - 1 });
   }
 
-  const ref = db.stampProgress.doc(progress.id);
-  const rest = withOnlyStamps(
-    progress,
-    kept.map(({ at }) => at),
-    now,
-  );
-  if (rest) work.set(ref, rest);
-  else work.delete(ref);
+  const keptTimes = onCard.filter(({ stamps }) => stamps !== nth).map(({ at }) => at);
+  const rest = withOnlyStamps(run, keptTimes, now);
+  if (rest) work.set(db.stampProgress.doc(run.id), rest);
+  else work.delete(db.stampProgress.doc(run.id));
 
+  if (run.completedAt !== null) {
+    work.delete(db.notifications.doc(heldId(run.userId, rewardNoticeKey(run.id))));
+  }
+  return onCard.find(({ stamps }) => stamps === nth);
+}
+
+/** Takes one stamp from the member, or says where it stays if no card of theirs can give one up. */
+export async function takeBackStamp(work: Work, stamp: Stamp): Promise<StampPlace | undefined> {
+  const { db, now } = work;
+  const own = (await work.get(db.stampProgress.doc(stamp.progressId))) ?? refuse('notFound');
+  const latest = (await latestProgress(work, own.stampCardId, own.userId)) ?? own;
   work.delete(db.stampEvents.doc(stamp.id));
-  if (progress.completedAt !== null) {
-    work.delete(db.notifications.doc(heldId(userId, rewardNoticeKey(progress.id))));
+
+  const run = runToTakeStampFrom(own, latest, now);
+  if (!run) return pick(stamp, ['stampCardId', 'stamps', 'stampsRequired', 'cohortDay']);
+
+  const lifted = await liftStamp(work, run, run.id === own.id ? stamp.stamps : run.stamps);
+  if (lifted && lifted.id !== stamp.id) {
+    // It came off a later card, and fills the gap on this one.
+    amend(work, lifted, pick(stamp, ['progressId', 'stamps', 'cohortDay']));
+    work.update(db.stampEvents.doc(lifted.id), { progressId: own.id });
   }
 }
