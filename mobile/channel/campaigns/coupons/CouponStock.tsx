@@ -1,6 +1,7 @@
 import type { Campaign } from '@pipfold/domain/campaigns/model';
 import Layers from 'lucide-react-native/icons/layers';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
@@ -22,6 +23,12 @@ export function CouponStock({ campaign }: Props) {
     coupon?.withdrawn === false ? { channelId: coupon.channelId, couponId: coupon.id } : null,
     { staleTime: 0 },
   );
+
+  const { refetch } = stock;
+  const soldOut = coupon?.soldOut && !coupon.withdrawn;
+  useEffect(() => {
+    if (soldOut) void refetch();
+  }, [soldOut, refetch]);
 
   if (!coupon) return null;
   if (coupon.withdrawn) return <Notice tone="neutral" message={t('coupons.withdraw.done')} />;
