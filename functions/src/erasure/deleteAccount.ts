@@ -56,6 +56,7 @@ const retireMemberNumbers: Step = eachPage(
 
 export const eraseAccountJob: Job<{ userId: string }> = {
   kind: 'eraseAccount',
+  secondPass: true,
   steps: [
     deleteAuthUser,
     endMemberships,

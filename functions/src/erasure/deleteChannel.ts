@@ -5,11 +5,20 @@ import { updateChannel } from '../channels/updateChannel';
 import { countOf } from '../core/database';
 import type { Handler } from '../core/handler';
 import { eachPage, startJob, type Job, type JobStep } from '../core/jobs';
+import { lockOwnChannel } from '../core/requireOwn';
 import { transact } from '../core/transact';
 import { deliver } from '../inbox/deliver';
 import { deletionSteps } from './retention';
 
 type Step = JobStep<{ channelId: string }>;
+
+const emptyInboxes: Step = eachPage(
+  ({ db }, { channelId }) => db.notifications.where('channelId', '==', channelId).select('kind'),
+  (context, page) =>
+    transact(context, (work) => {
+      for (const item of page) if (item.get('kind') !== 'closed') work.delete(item.ref);
+    }),
+);
 
 const dismissMembers: Step = eachPage(
   ({ db }, { channelId }) => db.members.where('channelId', '==', channelId),
@@ -44,19 +53,20 @@ const deleteChannelDocument: Step = async ({ db }, { channelId }) => {
 
 export const eraseChannelJob: Job<{ channelId: string }> = {
   kind: 'eraseChannel',
-  // Members are told after the channel's Inbox items have gone, so that this last one stays.
-  steps: [...deletionSteps('channel'), dismissMembers, deleteChannelDocument],
+  secondPass: true,
+  steps: [...deletionSteps('channel'), emptyInboxes, dismissMembers, deleteChannelDocument],
 };
 
 export const deleteChannel: Handler<'channels.delete'> = (call, { channelId, name }) =>
   transact(call, async (work) => {
-    if (foldText(name) !== foldText(call.channel.name)) refuse('nameMismatch');
+    const channel = await lockOwnChannel(work, call);
+    if (foldText(name) !== foldText(channel.name)) refuse('nameMismatch');
 
     const { staffRoles } = work.db;
     for (const { id } of await work.query(staffRoles.where('channelId', '==', channelId))) {
       work.delete(staffRoles.doc(id));
     }
-    updateChannel(work, call.channel, { status: 'closing', offers: [] });
+    updateChannel(work, channel, { status: 'closing', offers: [] });
     startJob(work, eraseChannelJob, { channelId });
   });
 

@@ -2,8 +2,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { everything, mentioning, openBusyShop } from '../../test/busyShop';
 import { draftPip, publishOnly } from '../../test/campaigns';
+import { beforeNextCommit, runLateJobs } from '../../test/races';
 import { refusal } from '../../test/testServer';
-import { readAll } from '../core/database';
 
 let shop, server;
 beforeEach(async () => {
@@ -11,18 +11,11 @@ beforeEach(async () => {
   server = shop.server;
 });
 
-/** Runs the queued jobs, and then once more from their start, as after a crash. */
-async function runJobsTwice() {
-  const jobs = await readAll(server.db.jobs);
-  await server.runJobs();
-  await Promise.all(jobs.map((job) => server.db.jobs.doc(job.id).set(job)));
-  await server.runJobs();
-}
-
 describe('deleting an account', () => {
   async function deleteAccount(user) {
     await server.call(user, 'account.delete');
-    await runJobsTwice();
+    await server.runJobs();
+    await runLateJobs(server);
   }
 
   it('leaves nothing of the person in any collection, nor in Auth', async () => {
@@ -46,6 +39,16 @@ describe('deleting an account', () => {
     expect(mentioning(await everything(server), ...traces)).toEqual({});
     await expect(auth.getUser(id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     await expect(shop.rejoin()).rejects.toMatchObject(refusal('signInRequired'));
+  });
+
+  it('leaves nothing of a join that was under way', async () => {
+    const { stranger, channelId } = shop;
+    beforeNextCommit(() => server.call(stranger, 'account.delete').then(server.runJobs));
+    await server.call(stranger, 'members.join', { channelId });
+    await runLateJobs(server);
+
+    expect(mentioning(await everything(server), stranger.id, 'Stan')).toEqual({});
+    expect(await shop.asOwner('report', { range: 'today' })).toMatchObject({ members: 1 });
   });
 
   it('leaves nothing of a cashier either', async () => {
@@ -96,12 +99,24 @@ describe('deleting a channel', () => {
     );
   });
 
+  it('leaves no card in the Wallet of someone who was just joining', async () => {
+    const { stranger, channelId } = shop;
+    beforeNextCommit(() =>
+      shop.asOwner('channels.delete', { name: 'Corner Café' }).then(server.runJobs),
+    );
+    await server.call(stranger, 'members.join', { channelId });
+    await runLateJobs(server);
+
+    const left = Object.values(mentioning(await everything(server), channelId));
+    expect(left).toMatchObject([{ userId: shop.member.id, kind: 'closed' }]);
+  });
+
   it('tells each member once and leaves nothing else, even with a send under way', async () => {
     const rivalsBefore = mentioning(await everything(server), shop.rival.channelId);
     await publishOnly(server, shop, 'pip', draftPip(server));
     await shop.asOwner('channels.delete', { name: ' corner CAFE ' });
     await Promise.all([server.runJobs(), server.runJobs()]);
-    await server.sweep();
+    await runLateJobs(server);
 
     const after = await everything(server);
     expect(Object.values(mentioning(after, shop.channelId))).toMatchObject([

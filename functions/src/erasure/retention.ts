@@ -27,7 +27,8 @@ export const DELETED_WITH: Record<keyof Stored, Subject[]> = {
   stampProgress: ['user', 'channel'],
   stampEvents: ['user', 'channel'],
   grants: ['user', 'channel'],
-  notifications: ['user', 'channel'],
+  // A channel's go in a step of their own, which keeps the notice that it has closed.
+  notifications: ['user'],
   memberNumbers: ['channel'],
   channelTags: ['channel'],
   audiences: ['channel'],

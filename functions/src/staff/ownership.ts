@@ -5,6 +5,7 @@ import { requireRoomToOwn } from '../channels/requireRoomToOwn';
 import { updateChannel } from '../channels/updateChannel';
 import type { Handler } from '../core/handler';
 import { once } from '../core/once';
+import { lockOwnChannel } from '../core/requireOwn';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { deliver } from '../inbox/deliver';
@@ -20,10 +21,7 @@ export function closeOffer(work: Work, { channelId, userId }: StaffRole) {
 
 export const offerOwnership: Handler<'staff.offerOwnership'> = (call, { channelId, userId }) =>
   transact(call, async (work) => {
-    const channel = await work.get(work.db.channels.doc(channelId));
-    // An earlier offer may have been accepted since this request was admitted.
-    if (channel?.ownerId !== call.userId) refuse('notAllowed');
-
+    const channel = await lockOwnChannel(work, call);
     const [holder] = await work.query(
       staffOf(work, channelId).where('ownershipOffered', '==', true),
     );
