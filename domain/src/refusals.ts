@@ -22,6 +22,7 @@ export type RefusalCode =
   | 'channelSuspended'
   | 'placeRequired'
   | 'tooManyChannels'
+  | 'tooManyTeams'
   | 'nameMismatch'
   | 'tierOrder'
   | 'linkInvalid'

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createUser } from '../src/account/createUser';
@@ -92,6 +93,10 @@ export function createTestServer(config = {}) {
     runJobs: server.resumeJobs,
     advance: (ms) => void (clock.time += ms),
     setTime: (iso) => void (clock.time = Date.parse(iso)),
+
+    /** Fills a collection with documents that only need to be counted. */
+    addCopies: (collection, count, data) =>
+      commit((work) => range(count).forEach(() => work.create(db[collection].doc(), data))),
 
     async addChannel(form = {}) {
       const owner = await addUser({ displayName: 'Olive Owner' });

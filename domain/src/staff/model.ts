@@ -1,6 +1,12 @@
 import { HOUR, type Instant } from '../time';
 
-export const STAFF_LIMITS = { teamSize: 100, openInvites: 20, inviteLifetime: 48 * HOUR } as const;
+export const STAFF_LIMITS = {
+  teamSize: 100,
+  /** That one person can be on, as owner or staff. */
+  teams: 100,
+  openInvites: 20,
+  inviteLifetime: 48 * HOUR,
+} as const;
 
 export interface StaffRole {
   id: string;

@@ -2,9 +2,11 @@ import { requireOpen } from '@pipfold/domain/channels/requireOpen';
 import { refuse } from '@pipfold/domain/refusals';
 import { STAFF_LIMITS, type StaffInvite } from '@pipfold/domain/staff/model';
 import type { Context } from '../core/context';
-import { countOf, readAll } from '../core/database';
+import { readAll } from '../core/database';
 import type { Handler } from '../core/handler';
 import { once } from '../core/once';
+import { requireOwn } from '../core/requireOwn';
+import { requireRoom } from '../core/requireRoom';
 import { transact, transactWithoutLocks } from '../core/transact';
 import { createLink, urlOfLink } from '../links/createLink';
 import { giveRole } from './giveRole';
@@ -40,13 +42,12 @@ export const invite: Handler<'staff.invite'> = (call, { channelId }) =>
     }),
   );
 
-export const revokeInvite: Handler<'staff.revokeInvite'> = (call, { channelId, token }) =>
+export const revokeInvite: Handler<'staff.revokeInvite'> = (call, { token }) =>
   transact(
     call,
     once(call, async (work) => {
       const ref = work.db.links.doc(token);
-      const link = await work.get(ref);
-      if (link?.kind !== 'staff' || link.channelId !== channelId) refuse('notFound');
+      if (requireOwn(call, await work.get(ref)).kind !== 'staff') refuse('notFound');
       work.delete(ref);
     }),
   );
@@ -62,9 +63,7 @@ export const acceptInvite: Handler<'staff.accept'> = (call, { token }) =>
 
       const current = await work.get(roleRef(work, channelId, call.userId));
       if (current && current.role !== 'former') refuse('alreadyOnTeam');
-      if ((await countOf(staffOf(work, channelId))) >= STAFF_LIMITS.teamSize) {
-        refuse('limitReached', { limit: STAFF_LIMITS.teamSize });
-      }
+      await requireRoom(staffOf(work, channelId), STAFF_LIMITS.teamSize);
 
       work.delete(ref);
       await giveRole(work, channelId, call.user, 'staff');

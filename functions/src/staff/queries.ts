@@ -6,3 +6,6 @@ export const staffOf = ({ db }: Context, channelId: string) =>
 
 export const roleRef = ({ db }: Context, channelId: string, userId: string) =>
   db.staffRoles.doc(seatId(channelId, userId));
+
+export const currentRolesOf = ({ db }: Context, userId: string) =>
+  db.staffRoles.where('userId', '==', userId).where('role', 'in', ['owner', 'staff']);

@@ -63,6 +63,12 @@ describe('a staff invite', () => {
     expect(await till.roleOf(owner)).toMatchObject({ role: 'owner' });
   });
 
+  it('is refused to someone who is on as many teams as Profile lists', async () => {
+    const role = { userId: till.member.id, role: 'staff' };
+    await server.addCopies('staffRoles', STAFF_LIMITS.teams, role);
+    await expectRefusal(accept(till.member, await invite()), 'tooManyTeams');
+  });
+
   it('is limited in number, not counting expired ones', async () => {
     await Promise.all(range(STAFF_LIMITS.openInvites).map(invite));
     await expectRefusal(invite(), 'limitReached');
