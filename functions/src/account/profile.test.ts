@@ -1,11 +1,16 @@
 import { seatId } from '@pipfold/domain/ids';
 import { describe, expect, it } from 'vitest';
+import { beforeNextCommit, runLateJobs } from '../../test/races';
 import { createTestServer, refusal } from '../../test/testServer';
 
 const server = createTestServer();
 const stored = (user) => server.read(server.db.users.doc(user.id));
 
 describe('a profile', () => {
+  const rename = (user) => server.call(user, 'account.saveProfile', { displayName: 'Zoë' });
+  const nameIn = async (collection, channelId, user) =>
+    (await server.read(server.db[collection].doc(seatId(channelId, user.id)))).displayName;
+
   it('is tidied as it is saved', async () => {
     const user = await server.addUser();
     await server.call(user, 'account.saveProfile', {
@@ -46,6 +51,25 @@ describe('a profile', () => {
       { displayName: 'Zoë' },
     ]);
     expect(JSON.stringify(seen)).not.toMatch(/5550100200|@|birthMonth/);
+  });
+
+  it('brings it to a channel that was being joined at that moment', async () => {
+    const [{ channelId }, user] = [await server.addChannel(), await server.addUser()];
+    beforeNextCommit(() => rename(user).then(server.runJobs));
+    await server.call(user, 'members.join', { channelId });
+    await runLateJobs(server);
+    expect(await nameIn('members', channelId, user)).toBe('Zoë');
+  });
+
+  it('keeps it from a channel that the person has left, as a member and as staff', async () => {
+    const { channel, channelId } = await server.addChannel();
+    const user = await server.addStaff(channel);
+    for (const name of ['members.join', 'members.leave', 'staff.leave']) {
+      await server.call(user, name, { channelId });
+    }
+    await rename(user).then(server.runJobs);
+    expect(await nameIn('members', channelId, user)).toBe('Sam Staff');
+    expect(await nameIn('staffRoles', channelId, user)).toBe('Sam Staff');
   });
 });
 

@@ -23,6 +23,7 @@ const CODES_FOR_CALLER: RateLimit = { name: 'codesForCaller', times: 300, per: H
 export const requestCode: Handler<'requestCode'> = async (call, { email }) => {
   const code = randomDigits(SIGN_IN_CODE.digits);
   const ref = call.db.signInCodes.doc(keyedHash(call, email));
+  const codeHash = keyedHash(call, email, code);
   const limits = limitsFor(email, call.ip);
 
   const previous = await transact(call, async (work) => {
@@ -33,7 +34,7 @@ export const requestCode: Handler<'requestCode'> = async (call, { email }) => {
     await Promise.all(limits.map((limit) => spend(work, ...limit)));
     if (call.ip) await spend(work, CODES_FOR_CALLER, call.ip);
     work.set(ref, {
-      codeHash: keyedHash(call, email, code),
+      codeHash,
       sentAt: work.now,
       wrongGuesses: 0,
       ...disposedAt(work.now + SIGN_IN_CODE.lifetime),
@@ -46,8 +47,11 @@ export const requestCode: Handler<'requestCode'> = async (call, { email }) => {
   } catch (error) {
     logger.error('The sign-in mail was not sent', error);
     await transact(call, async (work) => {
+      const current = await work.get(ref);
+      // A resend may have replaced this code while its mail was timing out.
+      if (current?.codeHash !== codeHash) return;
       // A code that has been guessed at stays charged, or a mail outage would make guesses free.
-      if ((await work.get(ref))?.wrongGuesses !== 0) return;
+      if (current.wrongGuesses > 0) return;
       for (const limit of limits) refund(work, ...limit);
       if (previous) work.set(ref, previous);
       else work.delete(ref);

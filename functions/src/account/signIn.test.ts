@@ -103,6 +103,16 @@ describe('signing in by mailed code', () => {
     expect(server.mails).toHaveLength(2);
   });
 
+  it('keeps a resent code when the mail before it fails late', async () => {
+    vi.spyOn(server.services.mailer, 'send').mockImplementationOnce(async () => {
+      server.advance(MINUTE);
+      await request();
+      throw new Error('timed out');
+    });
+    await expect(request()).rejects.toMatchObject(refusal('mailFailed'));
+    await expect(verify(lastCode())).resolves.toHaveProperty('token');
+  });
+
   it('never adopts an Auth user that it did not create', async () => {
     const squatter = await getAuth(server.services.app).createUser({ email: EMAIL });
     expect(await signIn()).not.toBe(squatter.uid);
