@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@pipfold/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeNextCommit } from '../../test/races';
 import { START } from '../../test/testServer';
 import { openTill, expectRefusal } from '../../test/till';
 import { readAll } from '../core/database';
@@ -92,6 +93,13 @@ describe('undoing a stamp', () => {
       stampsReached: { [card]: { 1: 1, 2: 1, 3: 0 } },
     });
     await expectRefusal(till.stamp(card), 'stampAlreadyAdded');
+  });
+
+  it('makes room for a stamp that was about to start the next card', async () => {
+    const [, second] = await till.stampTimes(card, 3);
+    beforeNextCommit(() => undoAsOwner(second));
+    await till.stampTimes(card, 1);
+    expect(await till.progresses()).toMatchObject([{ state: 'complete', stamps: 3 }]);
   });
 
   it('of a rewarded card takes a stamp from the card that followed it', async () => {

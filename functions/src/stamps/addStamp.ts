@@ -1,4 +1,3 @@
-import { refuse } from '@pipfold/domain/refusals';
 import { withStamp } from '@pipfold/domain/stamps/progress';
 import { dayOf } from '@pipfold/domain/time';
 import { omit } from 'es-toolkit';
@@ -6,6 +5,7 @@ import { hash } from 'node:crypto';
 import { markDue } from '../automations/markDue';
 import { isOfferedTo } from '../campaigns/grants';
 import type { Handler } from '../core/handler';
+import { requireOwn } from '../core/requireOwn';
 import { atTill, memberRef, requireServable } from '../counter/atTill';
 import { deliver } from '../inbox/deliver';
 import { recordVisit } from '../loyalty/recordVisit';
@@ -20,22 +20,24 @@ export const addStamp: Handler<'addStamp'> = (call, { channelId, userId, stampCa
   const cardRef = db.stampCards.doc(stampCardId);
 
   return atTill(call, [cardRef, memberRef(call, userId)], async (work) => {
-    const card = await work.get(cardRef);
-    if (card?.channelId !== channelId) refuse('notFound');
+    const card = requireOwn(call, await work.get(cardRef));
     const member = requireServable(call, await work.get(memberRef(call, userId)));
 
+    const latest = await latestProgress(work, stampCardId, userId);
     const progress = withStamp({
       card,
       userId,
       now,
       today: dayOf(now, channel.timeZone),
-      latest: await latestProgress(work, stampCardId, userId),
+      latest,
       hasGrant: await isOfferedTo(work, card, userId),
       idOfRound: (round) => progressId(userId, stampCardId, round),
     });
     const { id, title, stamps, stampsRequired } = progress;
     if (stamps === 1) work.create(db.stampProgress.doc(id), progress);
     else work.set(db.stampProgress.doc(id), progress);
+    // Rewriting a full card makes this commit start again if an undo has just reopened it.
+    if (latest?.state === 'complete') work.set(db.stampProgress.doc(latest.id), latest);
 
     const served = recordVisit(work, call, member, {
       kind: 'stamped',
