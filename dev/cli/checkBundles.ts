@@ -44,7 +44,8 @@ await runCommand(async () => {
   await exportApp({
     project: 'mobile',
     folder: app,
-    flags: ['--platform', 'all', '--source-maps', '--no-bytecode'],
+    // Minifying is slow, and changes nothing about which modules are in a bundle.
+    flags: ['--platform', 'all', '--source-maps', '--no-bytecode', '--no-minify'],
     env: { ...RELEASE_SETTINGS, TMPDIR: cache },
   });
   for (const platform of ['web', 'ios', 'android']) {
