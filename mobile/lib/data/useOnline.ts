@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { useSyncExternalStore } from 'react';
 import { Unreachable } from '../api/Unreachable';
@@ -6,9 +6,15 @@ import { Unreachable } from '../api/Unreachable';
 onlineManager.setEventListener((setOnline) => {
   const report = ({ isConnected, isInternetReachable }: NetworkState) =>
     setOnline(isConnected !== false && isInternetReachable !== false);
-  void getNetworkStateAsync().then(report);
+  const check = () => void getNetworkStateAsync().then(report);
+  check();
   const subscription = addNetworkStateListener(report);
-  return () => subscription.remove();
+  // Android cuts a background app off from the network, and sends no event when it gives it back.
+  const stopChecking = focusManager.subscribe((isFocused) => isFocused && check());
+  return () => {
+    subscription.remove();
+    stopChecking();
+  };
 });
 
 const isOnline = () => onlineManager.isOnline();
