@@ -4,6 +4,7 @@ import {
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
+import { KEYCHAIN } from '../session/keychain';
 
 // The package exports this to React Native only, and its default types leave it out.
 declare module 'firebase/auth' {
@@ -15,6 +16,6 @@ const safeKey = (key: string) => key.replace(/[^\w.-]/g, '_');
 
 export const authPersistence = getReactNativePersistence({
   getItem: (key) => SecureStore.getItemAsync(safeKey(key)),
-  setItem: (key, value) => SecureStore.setItemAsync(safeKey(key), value),
+  setItem: (key, value) => SecureStore.setItemAsync(safeKey(key), value, KEYCHAIN),
   removeItem: (key) => SecureStore.deleteItemAsync(safeKey(key)),
 });
