@@ -34,33 +34,36 @@ export function PhoneMap({ label, camera, onMove, markers, reach, google }: Prop
   }
 
   return (
-    <NativeMap
-      ref={map}
-      accessibilityLabel={label}
-      style={[StyleSheet.absoluteFill, { pointerEvents: onMove ? 'auto' : 'none' }]}
-      provider={google ? PROVIDER_GOOGLE : undefined}
-      userInterfaceStyle={scheme}
-      initialRegion={regionOf(camera)}
-      onMapReady={() => setReady(true)}
-      onRegionChangeComplete={onSettled}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsPointsOfInterests={false}
-    >
-      {reach && (
-        <Circle
-          center={coordinateOf(reach.center)}
-          radius={reach.radiusKm * 1000}
-          strokeColor={accent}
-          strokeWidth={1.5}
-        />
-      )}
-      {markers.map((marker, index) => (
-        <PhoneMarker key={`${marker.id} ${marker.label} ${scheme}`} {...marker} layer={index} />
-      ))}
-    </NativeMap>
+    // On Android only a plain view heeds `pointerEvents`, and a still map must let its page scroll.
+    <View style={[StyleSheet.absoluteFill, { pointerEvents: onMove ? 'auto' : 'none' }]}>
+      <NativeMap
+        ref={map}
+        accessibilityLabel={label}
+        style={StyleSheet.absoluteFill}
+        provider={google ? PROVIDER_GOOGLE : undefined}
+        userInterfaceStyle={scheme}
+        initialRegion={regionOf(camera)}
+        onMapReady={() => setReady(true)}
+        onRegionChangeComplete={onSettled}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsPointsOfInterests={false}
+      >
+        {reach && (
+          <Circle
+            center={coordinateOf(reach.center)}
+            radius={reach.radiusKm * 1000}
+            strokeColor={accent}
+            strokeWidth={1.5}
+          />
+        )}
+        {markers.map((marker, index) => (
+          <PhoneMarker key={`${marker.id} ${marker.label} ${scheme}`} {...marker} layer={index} />
+        ))}
+      </NativeMap>
+    </View>
   );
 }
 
