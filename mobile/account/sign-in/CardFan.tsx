@@ -27,7 +27,7 @@ function DrawnCard({ left, top, rotate, ...stamps }: (typeof CARDS)[number]) {
 /** The welcome picture: three shops' cards, fanned out. */
 export function CardFan() {
   return (
-    <View aria-hidden className="h-[220px] w-[272px] self-center">
+    <View aria-hidden className="h-[250px] w-[272px] self-center">
       {CARDS.map((card) => (
         <DrawnCard key={card.theme} {...card} />
       ))}
