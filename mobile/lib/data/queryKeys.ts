@@ -8,6 +8,7 @@ export const queryKeys = {
   live: (read: Read | null) => ['live', read] as const,
   pages: (read: ListRead | null) => ['pages', read] as const,
   nearby: (listing: string, circle: Circle) => ['nearby', listing, circle] as const,
+  till: (channelId: string) => ['till', channelId] as const,
   operation: (name: OperationName, input: unknown) => ['operation', name, input] as const,
   operationPages: (name: OperationName, input: unknown) => ['operationPages', name, input] as const,
 };
