@@ -63,6 +63,11 @@ test('a coupon scan also stamps, and a redemption can be undone later', async ({
 
   await till.camera.lookAway();
   await till.tap('Next customer');
+  // The list of what can be undone outlives the app.
+  await till.page.waitForFunction(() =>
+    Object.values(localStorage).some((saved) => saved.includes('Weekday treat')),
+  );
+  await till.page.reload();
   await till.tap('Undo the use of Weekday treat');
   await till.page.getByRole('dialog').getByRole('button', { name: 'Undo' }).click();
 

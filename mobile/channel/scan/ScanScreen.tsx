@@ -22,11 +22,11 @@ export function ScanScreen() {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { channel } = useOffice();
-  const { till, report, busy, checking, see, greet, next, undone } = useTill();
+  const { till, earlier, report, busy, checking, see, greet, next, undone } = useTill();
   const [typing, setTyping] = useState(false);
   const [undoing, setUndoing] = useState<RecentAction | null>(null);
 
-  const { scanned, outcome, ofTurn, earlier } = till;
+  const { scanned, outcome, ofTurn } = till;
   const hasResult = Boolean(scanned ?? outcome);
   const showsCamera = isWide || !scanned;
   const [lastAction] = ofTurn;

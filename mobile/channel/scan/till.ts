@@ -1,8 +1,5 @@
 import type { Guest, Scanned, Served, ServedOnCard } from '@pipfold/domain/counter/model';
-import type { UndoableEntry } from '@pipfold/domain/counter/undo';
-
-// More than one till gets through in the five minutes that an action can be undone.
-const MOST_REMEMBERED = 100;
+import { UNDO_WINDOW, type UndoableEntry } from '@pipfold/domain/counter/undo';
 
 export type Undoable = Pick<UndoableEntry, 'id' | 'kind' | 'title'>;
 
@@ -36,16 +33,18 @@ export interface Till {
   outcome: Outcome | null;
   /** Done for the customer on screen, newest first. */
   ofTurn: RecentAction[];
-  /** Done for the customers before, newest first. */
-  earlier: RecentAction[];
 }
 
-export const IDLE_TILL: Till = {
-  scanned: null,
-  outcome: null,
-  ofTurn: [],
-  earlier: [],
-};
+export const IDLE_TILL: Till = { scanned: null, outcome: null, ofTurn: [] };
+
+export const withoutAction = (actions: RecentAction[], { id }: RecentAction) =>
+  actions.filter((action) => action.id !== id);
+
+/** Puts an action first, and drops those that it is by now too late to undo. */
+export const withLatest = (actions: RecentAction[], latest: RecentAction) => [
+  latest,
+  ...withoutAction(actions, latest).filter(({ at }) => latest.at - at <= UNDO_WINDOW),
+];
 
 export const guestAt = ({ scanned }: Till) =>
   scanned && scanned.kind !== 'stranger' ? scanned.guest : null;
@@ -86,23 +85,15 @@ function withDone(till: Till, done: Done): Till {
 export function nextTill(till: Till, event: TillEvent): Till {
   switch (event.kind) {
     case 'cleared':
-      return { ...IDLE_TILL, earlier: [...till.ofTurn, ...till.earlier].slice(0, MOST_REMEMBERED) };
+      return IDLE_TILL;
     case 'found':
       return { ...till, scanned: event.scanned, outcome: null };
     case 'refreshed':
       return guestAt(till)?.userId === event.guest.userId ? withGuest(till, event.guest) : till;
     case 'added':
       return { ...withGuest(till, event.guest), outcome: event };
-    case 'undone': {
-      const stands = ({ id }: RecentAction) => id !== event.action.id;
-      const { ofTurn, earlier } = till;
-      return {
-        ...till,
-        outcome: event,
-        ofTurn: ofTurn.filter(stands),
-        earlier: earlier.filter(stands),
-      };
-    }
+    case 'undone':
+      return { ...till, outcome: event, ofTurn: withoutAction(till.ofTurn, event.action) };
     case 'foreign':
     case 'failed':
       return { ...till, outcome: event };

@@ -5,6 +5,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useReducer, useRef } from 'react';
 import { useOffice } from '@/lib/session/useOffice';
 import { guestAt, IDLE_TILL, nextTill, type RecentAction } from './till';
+import { useRecentActions } from './useRecentActions';
 import { useTillOperation } from './useTillOperation';
 
 // After "Next customer", the last one's phone may still be in front of the camera.
@@ -14,6 +15,7 @@ const TIME_TO_STEP_AWAY = 1.5 * SECOND;
 export function useTill() {
   const channelId = useOffice().channel.id;
   const [till, report] = useReducer(nextTill, IDLE_TILL);
+  const recent = useRecentActions(till.ofTurn);
   const busy = useIsMutating() > 0;
   const ignored = useRef({ code: '', until: 0 });
 
@@ -45,8 +47,19 @@ export function useTill() {
   function undone(action: RecentAction) {
     const { memberNo } = action;
     report({ kind: 'undone', action });
+    recent.forget(action);
     if (guestAt(till)?.memberNo === memberNo) refresh.mutate({ channelId, memberNo });
   }
 
-  return { till, report, busy, checking: scan.isPending, see, greet, next, undone };
+  return {
+    till,
+    earlier: recent.actions,
+    report,
+    busy,
+    checking: scan.isPending,
+    see,
+    greet,
+    next,
+    undone,
+  };
 }
