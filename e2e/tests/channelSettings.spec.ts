@@ -62,6 +62,21 @@ test('the form names what is missing, keeps what was typed, and can take the own
   });
 });
 
+test("“I'm at the shop” moves the pin and keeps the owner's currency", async ({
+  newShop,
+  open,
+  db,
+}) => {
+  const shop = await newShop({ ...BROOKLYN, currency: 'EUR' });
+  const door = { lat: 40.6612, lng: -73.9512 };
+  const office = await open(shop.owner, '/office/settings/profile', standingAt(door));
+
+  await button(office, "I'm at the shop").click();
+  await expect(office.getByText(/The pin is at 40.6612/)).toBeVisible();
+  await button(office, 'Save').click();
+  await expect.poll(() => onlyChannel(db)).toMatchObject({ ...door, currency: 'EUR' });
+});
+
 test('a change in settings reaches the map and an open Wallet', async ({ newShop, open, db }) => {
   const shop = await newShop(BROOKLYN);
   const wallet = await open(await shop.addMember(), '/', standingAt(BROOKLYN));

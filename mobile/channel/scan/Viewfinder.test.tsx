@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import '@/lib/i18n/setup';
@@ -10,7 +11,7 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-router', () => ({ useIsFocused: () => mockFocused }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
-  useCameraPermissions: () => [null, mockAsk],
+  useCameraPermissions: () => [null, mockAsk, mockAsk],
 }));
 
 const camera = () => screen.UNSAFE_queryByType('CameraView');
@@ -35,13 +36,12 @@ test('codes go to the current handler, and the camera stops behind another scree
 });
 
 test('a camera that is blocked for good leads to the settings, and starts once allowed', async () => {
-  const tapAllow = async () => fireEvent.press(await screen.findByText('Allow the camera'));
   mockAsk.mockResolvedValue({ granted: false, canAskAgain: false });
   render(<Viewfinder onCode={jest.fn()} />);
-  await tapAllow();
+  fireEvent.press(await screen.findByText('Allow the camera'));
   await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
 
   mockAsk.mockResolvedValue({ granted: true });
-  await tapAllow();
+  focusManager.setFocused(true);
   await cameraStarts();
 });

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useCameraPermissions, type PermissionResponse } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
@@ -19,8 +20,16 @@ async function startCamera(ask: () => Promise<PermissionResponse>): Promise<Came
 /** Asks for the camera, and says whether it can be shown. */
 export function useCamera() {
   const [state, setState] = useState<CameraState>('starting');
-  const [, ask] = useCameraPermissions({ get: false });
+  const [, ask, check] = useCameraPermissions({ get: false });
   useEffect(() => void startCamera(ask).then(setState), [ask]);
+
+  // On the way back from the system's settings.
+  useEffect(() => {
+    if (state !== 'blocked') return;
+    return focusManager.subscribe(
+      (isFocused) => void (isFocused && startCamera(check).then(setState)),
+    );
+  }, [check, state]);
 
   async function retry() {
     setState('starting');

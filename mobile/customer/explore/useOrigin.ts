@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { toast } from '@/components/ui/toast';
 import { locate, type Located } from '@/lib/location/locate';
+import { wayToAllow } from '@/lib/location/wayToAllow';
 
 // A position wanders by a few metres, which is no reason to search again.
 const MOVED_KM = 0.1;
@@ -50,7 +51,10 @@ export function useOrigin() {
     lookAtSpot: (center: Position) => setChosen({ center, kind: 'spot' }),
     async lookAtDevice() {
       const next = await locate({ ask: true });
-      if (next.problem) return toast(t(`explore.location.${next.problem}`), { tone: 'danger' });
+      if (next.problem) {
+        const action = wayToAllow(next.problem);
+        return toast(t(`explore.location.${next.problem}`), { tone: 'danger', action });
+      }
       setLocated(next);
       setChosen(undefined);
     },

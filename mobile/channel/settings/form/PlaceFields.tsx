@@ -54,7 +54,9 @@ export function PlaceFields({ form, shop }: Props) {
           loading={place.isLocating}
           onPress={place.placeAtDevice}
         />
-        {place.failure ? <Notice tone="warning" message={place.failure} /> : null}
+        {place.failure ? (
+          <Notice tone="warning" message={place.failure} action={place.remedy} />
+        ) : null}
       </Section>
       {pin && (
         <Section title={t('channel.form.region')} hint={t('channel.form.regionHint')}>

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { errorText } from '@/lib/api/errorText';
 import { useOperation } from '@/lib/api/useOperation';
 import { locate } from '@/lib/location/locate';
+import { wayToAllow } from '@/lib/location/wayToAllow';
 
 // A pin that moves further has left the area that was picked.
 const ANOTHER_AREA_KM = 15;
@@ -33,9 +34,17 @@ export function useShopPlace(form: UseFormReturn<ChannelForm>) {
     refreshes: false,
     onSuccess: (place, spot) => setPlace({ ...place, ...spot }),
   });
+
+  /** Within the same area only the pin moves, so a zone or currency that the owner chose stays. */
+  function move(from: Position | null, to: Position) {
+    if (from && distanceKm(from, to) <= ANOTHER_AREA_KM) setPin(to);
+    else nameSpot.mutate(to);
+  }
+
+  const pin = () => positionOf(form.getValues());
   const findDevice = useMutation({
     mutationFn: () => locate({ ask: true, precise: true }),
-    onSuccess: ({ position }) => position && nameSpot.mutate(position),
+    onSuccess: ({ position }) => position && move(form.getValues('area') ? pin() : null, position),
   });
   const problem = findDevice.data?.problem;
 
@@ -46,12 +55,10 @@ export function useShopPlace(form: UseFormReturn<ChannelForm>) {
       nameSpot.reset();
       setPlace(place);
     },
-    renameIfFarFrom(before: Position) {
-      const pin = positionOf(form.getValues());
-      if (distanceKm(before, pin) > ANOTHER_AREA_KM) nameSpot.mutate(pin);
-    },
+    renameIfFarFrom: (before: Position) => move(before, pin()),
     placeAtDevice: () => findDevice.mutate(),
     isLocating: findDevice.isPending || nameSpot.isPending,
+    remedy: wayToAllow(problem),
     failure: problem
       ? t(`explore.location.${problem}`)
       : nameSpot.error && errorText(nameSpot.error),
