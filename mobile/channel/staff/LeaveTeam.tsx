@@ -1,44 +1,30 @@
 import type { Channel } from '@pipfold/domain/channels/model';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { toast } from '@/components/ui/toast';
-import { errorText } from '@/lib/api/errorText';
-import { useOperation } from '@/lib/api/useOperation';
+import { useConfirmedOperation } from '@/lib/api/useConfirmedOperation';
 import { useDocs } from '@/lib/data/useDoc';
 import { useRoles } from '@/lib/session/useRoles';
 
 function LeaveRow({ channel: { id: channelId, name } }: { channel: Channel }) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const leave = useOperation('staff.leave', {
-    onSuccess() {
-      setAsking(false);
-      toast(t('staff.leave.done', { name }));
-    },
-  });
+  const leave = useConfirmedOperation('staff.leave', { channelId }, () =>
+    toast(t('staff.leave.done', { name })),
+  );
 
   return (
     <>
-      <ListRow
-        icon={DoorOpen}
-        title={t('staff.leave.row', { name })}
-        onPress={() => setAsking(true)}
-      />
+      <ListRow icon={DoorOpen} title={t('staff.leave.row', { name })} onPress={leave.ask} />
       <ConfirmSheet
+        {...leave.sheet}
         destructive
-        open={asking}
-        onClose={() => setAsking(false)}
         icon={DoorOpen}
         title={t('staff.leave.title', { name })}
         message={t('staff.leave.message')}
         confirmLabel={t('staff.leave.confirm')}
-        loading={leave.isPending}
-        error={leave.error && errorText(leave.error)}
-        onConfirm={() => leave.mutate({ channelId })}
       />
     </>
   );

@@ -1,14 +1,12 @@
 import type { StaffRole } from '@pipfold/domain/staff/model';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
-import { errorText } from '@/lib/api/errorText';
-import { useOperation } from '@/lib/api/useOperation';
+import { useConfirmedOperation } from '@/lib/api/useConfirmedOperation';
 import { formatDate } from '@/lib/format/dates';
 
 type Props = { colleague: StaffRole };
@@ -18,13 +16,9 @@ export function StaffRow({
   colleague: { channelId, userId, displayName: name, invitedAt },
 }: Props) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const remove = useOperation('staff.remove', {
-    onSuccess() {
-      setAsking(false);
-      toast(t('staff.remove.done', { name }));
-    },
-  });
+  const remove = useConfirmedOperation('staff.remove', { channelId, userId }, () =>
+    toast(t('staff.remove.done', { name })),
+  );
 
   return (
     <>
@@ -37,21 +31,17 @@ export function StaffRow({
             icon={UserMinus}
             variant="plain"
             label={t('common.removeNamed', { name })}
-            onPress={() => setAsking(true)}
+            onPress={remove.ask}
           />
         }
       />
       <ConfirmSheet
+        {...remove.sheet}
         destructive
-        open={asking}
-        onClose={() => setAsking(false)}
         icon={UserMinus}
         title={t('staff.remove.title', { name })}
         message={t('staff.remove.message')}
         confirmLabel={t('common.remove')}
-        loading={remove.isPending}
-        error={remove.error && errorText(remove.error)}
-        onConfirm={() => remove.mutate({ channelId, userId })}
       />
     </>
   );

@@ -1,26 +1,16 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/toast';
-import { errorText } from '@/lib/api/errorText';
-import { useOperation } from '@/lib/api/useOperation';
+import { useConfirmedOperation } from '@/lib/api/useConfirmedOperation';
 
 /** Replaces a member code that someone else may have a picture of. */
 export function ResetCode() {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const reset = useOperation('account.resetCode', {
-    onSuccess() {
-      setAsking(false);
-      toast(t('wallet.code.resetDone'));
-    },
-  });
-  const ask = () => {
-    reset.reset();
-    setAsking(true);
-  };
+  const reset = useConfirmedOperation('account.resetCode', {}, () =>
+    toast(t('wallet.code.resetDone')),
+  );
 
   return (
     <>
@@ -29,19 +19,15 @@ export function ResetCode() {
         icon={RefreshCw}
         variant="ghost"
         size="sm"
-        onPress={ask}
+        onPress={reset.ask}
         className="self-center"
       />
       <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
+        {...reset.sheet}
         icon={RefreshCw}
         title={t('wallet.code.resetTitle')}
         message={t('wallet.code.resetMessage')}
-        confirmLabel={t(reset.isError ? 'common.retry' : 'wallet.code.resetConfirm')}
-        onConfirm={() => reset.mutate({})}
-        loading={reset.isPending}
-        error={reset.error && errorText(reset.error)}
+        confirmLabel={t(reset.sheet.error ? 'common.retry' : 'wallet.code.resetConfirm')}
       />
     </>
   );

@@ -1,12 +1,10 @@
 import type { Campaign } from '@pipfold/domain/campaigns/model';
 import Ban from 'lucide-react-native/icons/ban';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { errorText } from '@/lib/api/errorText';
-import { useOperation } from '@/lib/api/useOperation';
+import { useConfirmedOperation } from '@/lib/api/useConfirmedOperation';
 import { useRunningCoupon } from './useRunningCoupon';
 
 type Props = { campaign: Campaign<'coupon'> };
@@ -15,8 +13,7 @@ type Props = { campaign: Campaign<'coupon'> };
 export function WithdrawCoupon({ campaign: { channelId, id: couponId } }: Props) {
   const { t } = useTranslation();
   const coupon = useRunningCoupon(couponId);
-  const [asking, setAsking] = useState(false);
-  const withdraw = useOperation('coupons.withdraw', { onSuccess: () => setAsking(false) });
+  const withdraw = useConfirmedOperation('coupons.withdraw', { channelId, couponId });
   if (!coupon || coupon.withdrawn) return null;
 
   return (
@@ -27,20 +24,16 @@ export function WithdrawCoupon({ campaign: { channelId, id: couponId } }: Props)
           tone="danger"
           title={t('coupons.withdraw.action')}
           subtitle={t('coupons.withdraw.hint')}
-          onPress={() => setAsking(true)}
+          onPress={withdraw.ask}
         />
       </RowGroup>
       <ConfirmSheet
+        {...withdraw.sheet}
         destructive
         icon={Ban}
-        open={asking}
-        onClose={() => setAsking(false)}
         title={t('coupons.withdraw.title')}
         message={t('coupons.withdraw.message')}
         confirmLabel={t('coupons.withdraw.action')}
-        onConfirm={() => withdraw.mutate({ channelId, couponId })}
-        loading={withdraw.isPending}
-        error={withdraw.error ? errorText(withdraw.error) : undefined}
       />
     </>
   );

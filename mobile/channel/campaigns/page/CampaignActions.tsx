@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { errorText } from '@/lib/api/errorText';
+import { useConfirmedOperation } from '@/lib/api/useConfirmedOperation';
 import { useOperation } from '@/lib/api/useOperation';
 import { useNow } from '@/lib/data/useNow';
 import { editorHref } from '../hrefs';
@@ -28,11 +29,10 @@ export function CampaignActions({ campaign }: Props) {
   const { id, channelId, kind, title, endsAt } = campaign;
   const target = { channelId, campaignId: id };
   const status = statusAt(campaign, now);
-  const [askingToEnd, setAskingToEnd] = useState(false);
   // Kept until it has been used, so that a retry makes no second copy.
   const [copyId, setCopyId] = useState(() => uuid.v4());
 
-  const end = useOperation('campaigns.end', { onSuccess: () => setAskingToEnd(false) });
+  const end = useConfirmedOperation('campaigns.end', target);
   const unschedule = useOperation('campaigns.unschedule', {
     onSuccess: () => router.replace(editorHref(kind, { id })),
   });
@@ -68,26 +68,17 @@ export function CampaignActions({ campaign }: Props) {
           onPress={() => duplicate.mutate({ ...target, copyId })}
         />
         {status === 'live' && (
-          <Button
-            {...QUIET}
-            icon={CircleStop}
-            label={t('campaigns.page.end')}
-            onPress={() => setAskingToEnd(true)}
-          />
+          <Button {...QUIET} icon={CircleStop} label={t('campaigns.page.end')} onPress={end.ask} />
         )}
       </View>
       {error && <Notice tone="danger" message={errorText(error)} />}
       <ConfirmSheet
-        open={askingToEnd}
-        onClose={() => setAskingToEnd(false)}
+        {...end.sheet}
         icon={CircleStop}
         title={t('campaigns.page.endTitle', { title })}
         message={t(`campaigns.kind.${kind}.endMessage`)}
         confirmLabel={t('campaigns.page.endConfirm')}
         destructive
-        loading={end.isPending}
-        error={end.error ? errorText(end.error) : undefined}
-        onConfirm={() => end.mutate(target)}
       />
     </View>
   );

@@ -11,8 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { errorText } from '@/lib/api/errorText';
-import { useOperation } from '@/lib/api/useOperation';
+import { useConfirmedOperation } from '@/lib/api/useConfirmedOperation';
 import { useOffice } from '@/lib/session/useOffice';
 import { membersHref } from '../membersHref';
 import { RenameTagSheet } from './RenameTagSheet';
@@ -23,9 +22,8 @@ type Props = { tag: string; count: number | undefined; retagging: Retagging | un
 export function TagRow({ tag, count, retagging }: Props) {
   const { t } = useTranslation();
   const channelId = useOffice().channel.id;
-  const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
-  const close = () => setSheet(null);
-  const remove = useOperation('members.deleteTag', { onSuccess: close });
+  const [isRenaming, setRenaming] = useState(false);
+  const remove = useConfirmedOperation('members.deleteTag', { channelId, tag });
   const isChanging = retagging?.from === tag;
 
   function status() {
@@ -53,22 +51,18 @@ export function TagRow({ tag, count, retagging }: Props) {
           variant="plain"
           label={t(`members.tags.${action}`, { tag })}
           disabled={Boolean(retagging)}
-          onPress={() => setSheet(action)}
+          onPress={action === 'rename' ? () => setRenaming(true) : remove.ask}
         />
       ))}
 
-      {sheet === 'rename' && <RenameTagSheet tag={tag} onClose={close} />}
+      {isRenaming && <RenameTagSheet tag={tag} onClose={() => setRenaming(false)} />}
       <ConfirmSheet
+        {...remove.sheet}
         destructive
-        open={sheet === 'delete'}
-        onClose={close}
         icon={Trash}
         title={t('members.tags.delete', { tag })}
         message={t('members.tags.deleteMessage')}
         confirmLabel={t('members.tags.deleteAction')}
-        loading={remove.isPending}
-        error={remove.error && errorText(remove.error)}
-        onConfirm={() => remove.mutate({ channelId, tag })}
       />
     </View>
   );

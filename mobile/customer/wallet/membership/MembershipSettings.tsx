@@ -3,15 +3,13 @@ import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Store from 'lucide-react-native/icons/store';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { toast } from '@/components/ui/toast';
-import { errorText } from '@/lib/api/errorText';
-import { useOperation } from '@/lib/api/useOperation';
+import { useConfirmedOperation } from '@/lib/api/useConfirmedOperation';
 import { usePreferences } from '@/lib/session/usePreferences';
 
 type Props = { membership: Membership };
@@ -20,18 +18,10 @@ type Props = { membership: Membership };
 export function MembershipSettings({ membership: { channelId, channel } }: Props) {
   const { t } = useTranslation();
   const { preferences, setMuted } = usePreferences();
-  const [asking, setAsking] = useState(false);
-  const leave = useOperation('members.leave', {
-    onSuccess() {
-      setAsking(false);
-      toast(t('wallet.membership.left', { name: channel.name }));
-      router.dismissTo('/');
-    },
+  const leave = useConfirmedOperation('members.leave', { channelId }, () => {
+    toast(t('wallet.membership.left', { name: channel.name }));
+    router.dismissTo('/');
   });
-  const ask = () => {
-    leave.reset();
-    setAsking(true);
-  };
 
   return (
     <>
@@ -48,19 +38,20 @@ export function MembershipSettings({ membership: { channelId, channel } }: Props
           value={preferences.mutedChannelIds.includes(channelId)}
           onChange={(muted) => setMuted(channelId, muted)}
         />
-        <ListRow title={t('wallet.membership.leave')} icon={LogOut} tone="danger" onPress={ask} />
+        <ListRow
+          title={t('wallet.membership.leave')}
+          icon={LogOut}
+          tone="danger"
+          onPress={leave.ask}
+        />
       </RowGroup>
       <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
+        {...leave.sheet}
         destructive
         icon={LogOut}
         title={t('wallet.membership.leaveTitle', { name: channel.name })}
         message={t('wallet.membership.leaveMessage')}
-        confirmLabel={t(leave.isError ? 'common.retry' : 'wallet.membership.leaveConfirm')}
-        onConfirm={() => leave.mutate({ channelId })}
-        loading={leave.isPending}
-        error={leave.error && errorText(leave.error)}
+        confirmLabel={t(leave.sheet.error ? 'common.retry' : 'wallet.membership.leaveConfirm')}
       />
     </>
   );
