@@ -12,6 +12,13 @@ test.beforeEach(async ({ newShop }) => {
 const tap = (page, name) => button(page, name).click();
 const tab = (page, name) => page.getByRole('tab', { name });
 
+// `page.goBack` waits for a navigation, which never comes if the page holds it back.
+async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test('the app reopens in the mode it was left in', async ({ open }) => {
   const page = await open(shop.owner);
   await expect(page.getByRole('tab')).toHaveText(['Wallet', 'Explore', 'My coupons', 'Inbox']);
@@ -66,7 +73,7 @@ test('the sidebar stays beside a form, and asks before its text is lost', async 
   await tap(page, 'Keep editing');
   await expect(page.getByLabel('Shop name')).toHaveValue('Half a thought');
 
-  await page.goBack();
+  await pressBrowserBack(page);
   await tap(page, 'Keep editing');
   await expect(page).toHaveURL('/office/settings/profile');
   await expect(page.getByLabel('Shop name')).toHaveValue('Half a thought');
