@@ -59,7 +59,7 @@ test('a cold start with no network shows the cards, the code, stamps and coupons
 
 test('a write made offline offers a retry and is never sent by itself', async ({ db }) => {
   await walletCards(page).click();
-  const mute = page.getByRole('switch', { name: 'Mute this channel' });
+  const mute = page.getByRole('switch', { name: 'Mute this shop' });
   await expect(mute).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByRole('status').getByText('Offline')).toBeVisible();
@@ -67,7 +67,7 @@ test('a write made offline offers a retry and is never sent by itself', async ({
   await mute.click();
   await expect(page.getByRole('status').getByRole('button', { name: 'Retry' })).toBeVisible();
   await expect(mute).not.toBeChecked();
-  await tap('Leave this channel');
+  await tap('Leave this shop');
   await tap('Leave');
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByRole('alert')).toBeVisible();

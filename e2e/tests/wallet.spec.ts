@@ -122,7 +122,7 @@ test('a membership shows its stamps, the way to the next tier and its history', 
 
 test('muting a channel is saved, and can be taken back', async ({ open, db }) => {
   const page = await open(maya, `/membership/${channelId}`);
-  const mute = page.getByRole('switch', { name: 'Mute this channel' });
+  const mute = page.getByRole('switch', { name: 'Mute this shop' });
 
   for (const muted of [[channelId], []]) {
     await mute.click();
@@ -134,9 +134,9 @@ test('muting a channel is saved, and can be taken back', async ({ open, db }) =>
 test('leaving asks first, then takes the card out of the Wallet', async ({ open }) => {
   const page = await open(maya);
   await walletCards(page).click();
-  await tap(page, 'Leave this channel');
+  await tap(page, 'Leave this shop');
   await tap(page, 'Cancel');
-  await tap(page, 'Leave this channel');
+  await tap(page, 'Leave this shop');
   await tap(page, 'Leave');
 
   await expect(page.getByText('You left Corner Café')).toBeVisible();

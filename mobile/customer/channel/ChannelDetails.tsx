@@ -6,11 +6,10 @@ import { CardFace } from '@/components/CardFace';
 import { ShopLocation } from '@/components/map/ShopLocation';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { ChannelCoupons } from '@/customer/coupons/ChannelCoupons';
 import { NotificationPrompt } from '@/customer/inbox/NotificationPrompt';
-import { ChannelPips } from '@/customer/pips/ChannelPips';
 import { formatDistance } from '@/lib/format/numbers';
 import { openDirections } from '@/lib/location/openDirections';
+import { ChannelOffers } from './ChannelOffers';
 import { useDistanceTo } from './useDistanceTo';
 import { WhyJoin } from './WhyJoin';
 
@@ -55,8 +54,9 @@ export function ChannelDetails({ channel, membership, via }: Props) {
           />
         }
       />
-      {isOpen && <ChannelCoupons channelId={channel.id} />}
-      {isOpen && <ChannelPips channelId={channel.id} />}
+      {isOpen && (
+        <ChannelOffers channelId={channel.id} channel={channel} timeZone={channel.timeZone} />
+      )}
     </>
   );
 }

@@ -6,8 +6,8 @@ import Svg, { Line } from 'react-native-svg';
 import { ChannelLogo, type ChannelLook } from '@/components/ChannelLogo';
 import { Text } from '@/components/ui/Text';
 import { formatOffer } from '@/lib/format/offers';
+import { formatLastDay } from '@/lib/format/validityText';
 import { useCardColors, useColors } from '@/lib/theme/useColors';
-import { formatLastDay } from './validityText';
 
 type Props = { copy: CouponInstance; channel: ChannelLook; children: ReactNode };
 

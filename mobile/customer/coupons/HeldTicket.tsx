@@ -8,9 +8,9 @@ import { CouponTicket } from '@/components/CouponTicket';
 import { Badge } from '@/components/ui/Badge';
 import { useNow } from '@/lib/data/useNow';
 import { formatDate } from '@/lib/format/dates';
-import { useSeat } from './queries';
+import { formatLastDay } from '@/lib/format/validityText';
+import { useSeat } from '../wallet/useSeat';
 import { TicketSkeleton } from './TicketSkeleton';
-import { formatLastDay } from './validityText';
 
 type Props = { copy: CouponInstance };
 

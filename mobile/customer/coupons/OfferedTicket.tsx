@@ -11,8 +11,8 @@ import { toast } from '@/components/ui/toast';
 import { errorText } from '@/lib/api/errorText';
 import { useOperation } from '@/lib/api/useOperation';
 import { useNow } from '@/lib/data/useNow';
+import { validityText } from '@/lib/format/validityText';
 import { haptic } from '@/lib/platform/haptics';
-import { validityText } from './validityText';
 
 type Props = { coupon: Coupon; channel: ChannelLook; collector: Collector; pipId?: string };
 

@@ -15,11 +15,11 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/lib/data/useNow';
 import { formatDateTime } from '@/lib/format/dates';
+import { formatLastDay } from '@/lib/format/validityText';
 import { haptic } from '@/lib/platform/haptics';
 import { CouponPass } from './CouponPass';
 import { PassMessage } from './PassMessage';
 import { RedeemCode } from './RedeemCode';
-import { formatLastDay } from './validityText';
 
 type Props = { copy: CouponInstance; seat: Membership };
 

@@ -1,40 +1,22 @@
 import type { Visibility } from '@pipfold/domain/campaigns/model';
 import { collectRefusal } from '@pipfold/domain/coupons/collecting';
 import { COUPON_LIMITS } from '@pipfold/domain/coupons/model';
-import { heldId, seatId } from '@pipfold/domain/ids';
+import { heldId } from '@pipfold/domain/ids';
 import { DAY } from '@pipfold/domain/time';
+import { failuresOf } from '@/lib/data/failuresOf';
 import type { ListSpec } from '@/lib/data/specs';
 import { useDoc, useDocs } from '@/lib/data/useDoc';
 import { useList } from '@/lib/data/useList';
 import { useLivePagedList } from '@/lib/data/useLivePagedList';
 import { useNow } from '@/lib/data/useNow';
 import { useUserId } from '@/lib/session/useUser';
-import { useMemberships } from '../wallet/useMemberships';
+import { useSeat } from '../wallet/useSeat';
 import { useHeldCoupons } from './useHeldCoupons';
 
 // As many as one `in` filter takes.
 const MOST_ON_OFFER = 30;
 const MOST_COPIES = MOST_ON_OFFER * COUPON_LIMITS.perMember;
 const PAGE_SIZE = 20;
-
-function failuresOf(queries: { error?: Error | null; refetch: () => Promise<unknown> }[]) {
-  const failed = queries.filter((query) => query.error);
-  return {
-    error: failed[0]?.error,
-    refetch: () => Promise.all(failed.map((query) => query.refetch())),
-  };
-}
-
-/** The user's membership of a channel, left or not. It also carries the channel's look. */
-export function useSeat(channelId: string | undefined) {
-  const userId = useUserId();
-  // The Wallet's list is already on the phone. Only a channel that is not in it needs a read.
-  const cards = useMemberships();
-  const card = cards.data?.find((membership) => membership.channelId === channelId);
-  const otherId = channelId && cards.data && !card ? seatId(channelId, userId) : null;
-  const other = useDoc('memberships', otherId, { live: true, offline: true });
-  return { data: card ?? other.data, ...failuresOf([cards, other]) };
-}
 
 function useOpenTo(visibility: Visibility | null, channelId: string) {
   // Rounded down, so that the query stays the same one all day.
@@ -83,14 +65,14 @@ function useGrants(channelId: string | null) {
 /** A channel's coupons that the user can collect, or could if they were not fully claimed. */
 export function useCouponsOnOffer(channelId: string) {
   const now = useNow();
-  const isMember = useSeat(channelId).data?.status === 'active';
+  const seat = useSeat(channelId);
+  const isMember = seat.data?.status === 'active';
   const grants = useGrants(isMember ? channelId : null);
   const grantedIds = grants.data?.map((grant) => grant.campaignId);
-  const sources = [
-    useDocs('coupons', grantedIds),
-    useOpenTo(isMember ? 'members' : null, channelId),
-    useOpenTo('public', channelId),
-  ];
+  const granted = useDocs('coupons', grantedIds);
+  const forMembers = useOpenTo(isMember ? 'members' : null, channelId);
+  const forAnyone = useOpenTo('public', channelId);
+  const sources = isMember ? [granted, forMembers, forAnyone] : [forAnyone];
   const running = sources
     .flatMap((source) => source.data ?? [])
     .filter(({ status, soldOut, validTo }) => (status === 'live' || soldOut) && now < validTo)
@@ -107,7 +89,9 @@ export function useCouponsOnOffer(channelId: string) {
     const refusal = collectRefusal(coupon, collector, now);
     return !refusal || refusal.code === 'fullyClaimed' ? [{ coupon, collector }] : [];
   });
-  return { offers, ...failuresOf([grants, ...sources, copies]) };
+  const asked = [seat, ...sources, ...(running.length > 0 ? [copies] : [])];
+  const isWhole = asked.every(({ data }) => data !== undefined);
+  return { data: isWhole ? offers : undefined, ...failuresOf([grants, ...asked]) };
 }
 
 /** One coupon, with all that decides whether the user can collect it. Null if it is not for them. */

@@ -1,12 +1,13 @@
 import { isOfKind, type Visibility } from '@pipfold/domain/campaigns/model';
-import { seatId } from '@pipfold/domain/ids';
 import { hasExpired, PIP_LIMITS } from '@pipfold/domain/pips/model';
 import { orderBy } from 'es-toolkit';
+import { failuresOf } from '@/lib/data/failuresOf';
 import type { ListSpec } from '@/lib/data/specs';
 import { useDoc, useDocs } from '@/lib/data/useDoc';
 import { useList } from '@/lib/data/useList';
 import { useNow } from '@/lib/data/useNow';
 import { useUserId } from '@/lib/session/useUser';
+import { useSeat } from '../wallet/useSeat';
 
 const LATEST = PIP_LIMITS.publicAtOnce;
 const LIVE = { live: true };
@@ -35,15 +36,11 @@ const livePips = (channelId: string, visibility: Visibility[]): ListSpec<'pips'>
 export function useChannelPips(channelId: string) {
   const userId = useUserId();
   const now = useNow();
-  const membership = useDoc('memberships', seatId(channelId, userId), LIVE);
-  const isMember = membership.data?.status === 'active';
+  const seat = useSeat(channelId);
+  const isMember = seat.data?.status === 'active';
 
-  const open = useList(
-    'pips',
-    membership.isPending
-      ? null
-      : livePips(channelId, isMember ? ['public', 'members'] : ['public']),
-  );
+  const readable = livePips(channelId, isMember ? ['public', 'members'] : ['public']);
+  const open = useList('pips', seat.data === undefined ? null : readable);
   const received: ListSpec<'notifications'> = {
     where: [
       ['userId', '==', userId],
@@ -62,6 +59,9 @@ export function useChannelPips(channelId: string) {
   const current = [...(open.data ?? []), ...(granted.data ?? [])].filter(
     (pip) => !pip.automation && !hasExpired(pip, now),
   );
-  const failed = [membership, open, inbox, granted].find(({ error }) => error);
-  return { pips: orderBy(current, ['publishAt'], ['desc']), failed };
+  const isWhole = open.data && (!isMember || granted.data);
+  return {
+    data: isWhole && orderBy(current, ['publishAt'], ['desc']),
+    ...failuresOf([seat, open, inbox, granted]),
+  };
 }

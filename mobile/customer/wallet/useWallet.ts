@@ -2,6 +2,7 @@ import { walletCards } from '@pipfold/domain/wallet/cards';
 import { useMemo } from 'react';
 import { useHeldCoupons } from '@/customer/coupons/useHeldCoupons';
 import { useStampProgress } from '@/customer/stamps/queries';
+import { failuresOf } from '@/lib/data/failuresOf';
 import { useNow } from '@/lib/data/useNow';
 import { usePreferences } from '@/lib/session/usePreferences';
 import { useMemberships } from './useMemberships';
@@ -12,7 +13,6 @@ export function useWallet() {
   const { pinnedChannelIds } = usePreferences().preferences;
   const queries = [useMemberships(), useStampProgress(), useHeldCoupons()] as const;
   const [{ data: memberships }, { data: progresses }, { data: coupons }] = queries;
-  const failed = queries.filter((query) => query.error);
 
   const data = useMemo(
     () =>
@@ -22,10 +22,5 @@ export function useWallet() {
       walletCards({ memberships, progresses, coupons, pinnedChannelIds }, now),
     [memberships, progresses, coupons, pinnedChannelIds, now],
   );
-  return {
-    data,
-    now,
-    error: failed[0]?.error,
-    refetch: () => Promise.all(failed.map((query) => query.refetch())),
-  };
+  return { data, now, ...failuresOf(queries) };
 }

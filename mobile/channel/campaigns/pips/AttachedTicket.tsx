@@ -3,7 +3,7 @@ import { CouponTicket } from '@/components/CouponTicket';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { formatShortDate } from '@/lib/format/dates';
+import { validityText } from '@/lib/format/validityText';
 import { useOffice } from '@/lib/session/useOffice';
 import { useCoupon } from './queries';
 
@@ -19,13 +19,7 @@ export function AttachedTicket({ couponId }: Props) {
       skeleton={<Skeleton className="h-[104px]" />}
       empty={<Notice tone="neutral" message={t('refusals.couponUnavailable')} />}
     >
-      {(coupon) => (
-        <CouponTicket
-          coupon={coupon}
-          channel={channel}
-          note={t('pips.until', { date: formatShortDate(coupon.validTo - 1, channel.timeZone) })}
-        />
-      )}
+      {(coupon) => <CouponTicket coupon={coupon} channel={channel} note={validityText(coupon)} />}
     </QueryView>
   );
 }

@@ -7,15 +7,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { ChannelCoupons } from '@/customer/coupons/ChannelCoupons';
+import { ChannelOffers } from '@/customer/channel/ChannelOffers';
 import { NotificationPrompt } from '@/customer/inbox/NotificationPrompt';
-import { ChannelPips } from '@/customer/pips/ChannelPips';
 import { usePreferences } from '@/lib/session/usePreferences';
 import { useGainedCard } from '../useGainedCard';
 import { useWallet } from '../useWallet';
 import { History } from './History';
 import { MembershipPass } from './MembershipPass';
 import { MembershipSettings } from './MembershipSettings';
+import { useShop } from './queries';
 import { StampCards } from './StampCards';
 
 /** One card and everything on it. */
@@ -24,6 +24,7 @@ export function MembershipScreen() {
   const { channelId } = useLocalSearchParams<{ channelId: string }>();
   const { preferences, setPinned } = usePreferences();
   const { now, ...wallet } = useWallet();
+  const timeZone = useShop(channelId)?.timeZone;
   useGainedCard(wallet.data);
 
   const held = wallet.data && (wallet.data.find((card) => card.channelId === channelId) ?? null);
@@ -64,8 +65,7 @@ export function MembershipScreen() {
             {card.channel.status === 'active' && (
               <>
                 <StampCards channelId={channelId} theme={card.channel.theme} />
-                <ChannelCoupons channelId={channelId} />
-                <ChannelPips channelId={channelId} />
+                <ChannelOffers channelId={channelId} channel={card.channel} timeZone={timeZone} />
                 <NotificationPrompt channelName={card.channel.name} />
               </>
             )}

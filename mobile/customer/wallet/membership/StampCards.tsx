@@ -17,7 +17,7 @@ function standingOf({ rewardId, stamps, stampsRequired, expiresAt, expiryDays }:
       ? t('wallet.membership.complete')
       : t('wallet.membership.toGo', { count: stampsRequired - stamps }),
     expiresAt && t('wallet.membership.expires', { date: formatDateTime(expiresAt) }),
-    expiryDays && t('wallet.membership.lasts', { count: expiryDays }),
+    expiryDays && t('stamps.lasts', { count: expiryDays }),
   ]
     .filter(Boolean)
     .join(' · ');

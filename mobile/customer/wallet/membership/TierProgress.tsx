@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { Panel } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useLoyalty } from './queries';
+import { useShop } from './queries';
 
 type Props = { membership: Membership };
 
 /** How far the next tier is, where points lead to one. */
 export function TierProgress({ membership }: Props) {
   const { t } = useTranslation();
-  const loyalty = useLoyalty(membership.channelId);
+  const loyalty = useShop(membership.channelId)?.loyalty;
   const next = loyalty && nextTier(membership, loyalty);
   if (!next) return null;
 

@@ -4,8 +4,7 @@ import { useUserId } from '@/lib/session/useUser';
 
 const HISTORY_PAGE = 8;
 
-export const useLoyalty = (channelId: string) =>
-  useDoc('channels', channelId, { offline: true }).data?.loyalty;
+export const useShop = (channelId: string) => useDoc('channels', channelId, { offline: true }).data;
 
 /** What happened to the user at one channel, newest first. */
 export const useHistory = (channelId: string) =>

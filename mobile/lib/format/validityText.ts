@@ -1,6 +1,6 @@
 import type { Coupon, Validity } from '@pipfold/domain/coupons/model';
 import { t } from 'i18next';
-import { formatDate } from '@/lib/format/dates';
+import { formatDate } from './dates';
 
 /** The last day on which a coupon works, on the channel's calendar. */
 export const formatLastDay = ({ validTo, timeZone }: Validity) => formatDate(validTo - 1, timeZone);
