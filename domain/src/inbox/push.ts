@@ -37,13 +37,14 @@ export function decidePush(
   if (!user.pushToken) return { outcome: 'noDevice' };
 
   const { day, hour } = wallClock(now, user.timeZone);
-  const sentToday = user.pushes?.day === day ? user.pushes.count : 0;
-  if (sentToday >= PUSHES_PER_DAY) return { outcome: 'capped' };
+  // A send that began before midnight can commit after one from the new day, and must not reset it.
+  const sent = user.pushes && user.pushes.day >= day ? user.pushes : { day, count: 0 };
+  if (sent.count >= PUSHES_PER_DAY) return { outcome: 'capped' };
 
   return {
     outcome: 'pushed',
     token: user.pushToken,
     silent: hour >= QUIET_HOURS.from || hour < QUIET_HOURS.until,
-    pushes: { day, count: sentToday + 1 },
+    pushes: { ...sent, count: sent.count + 1 },
   };
 }

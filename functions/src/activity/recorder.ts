@@ -6,7 +6,7 @@ import { HOUR, wallClock } from '@pipfold/domain/time';
 import { cloneDeepWith, randomInt } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomId } from '../core/random';
-import type { Work } from '../core/work';
+import { perCommit, type Work } from '../core/work';
 
 type ChannelClock = Pick<Channel, 'id' | 'timeZone'>;
 
@@ -14,7 +14,10 @@ type ChannelClock = Pick<Channel, 'id' | 'timeZone'>;
 const SHARDS_PER_DAY = 4;
 
 /** What each commit adds to each shard, so that it writes a shard once however much it records. */
-const pending = new WeakMap<Work, { shard: number; totals: Map<string, Totals> }>();
+const pendingIn = perCommit(() => ({
+  shard: randomInt(SHARDS_PER_DAY),
+  totals: new Map<string, Totals>(),
+}));
 
 const asIncrements = (totals: Totals) =>
   cloneDeepWith(totals, (value) =>
@@ -22,18 +25,14 @@ const asIncrements = (totals: Totals) =>
   );
 
 function count(work: Work, channelId: string, tallies: Tally[]) {
-  const ofCommit = pending.get(work) ?? {
-    shard: randomInt(SHARDS_PER_DAY),
-    totals: new Map<string, Totals>(),
-  };
-  pending.set(work, ofCommit);
+  const pending = pendingIn(work);
   // Folding on the hour, not each minute, keeps it a small part of the bill.
   const foldAt = (Math.floor(work.now / HOUR) + 1) * HOUR;
 
   for (const { book, day, totals } of tallies) {
-    const id = [channelId, book, day, ofCommit.shard].join('_');
-    const sum = sumTotals([ofCommit.totals.get(id) ?? {}, totals]);
-    ofCommit.totals.set(id, sum);
+    const id = [channelId, book, day, pending.shard].join('_');
+    const sum = sumTotals([pending.totals.get(id) ?? {}, totals]);
+    pending.totals.set(id, sum);
     work.merge(work.db.dayTotals.doc(id), {
       id,
       channelId,

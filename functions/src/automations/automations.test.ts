@@ -36,6 +36,14 @@ describe('an automatic pip', () => {
     expect(server.pushes).toMatchObject([{ userId: members[0].id }]);
   });
 
+  it('counts against the cap beside another that falls due in the same sweep', async () => {
+    await save('welcome');
+    await save('birthday');
+    const member = await addMember({ birthMonth: 3, pushes: { day: '2027-03-10', count: 2 } });
+    await server.sweep();
+    expect([await countFor(member), server.pushes.length]).toEqual([2, 1]);
+  });
+
   it('welcomes nobody who joined while it was off', async () => {
     const before = await addMember();
     server.advance(MINUTE);

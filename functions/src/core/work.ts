@@ -85,3 +85,13 @@ export function beginWork(context: Context, reader: Reader) {
   const committed = () => effects.forEach((effect) => context.background.run(effect));
   return { work, seen, writes, committed };
 }
+
+/** Gives each commit a value of its own, for a piece that has to know what it has already written. */
+export function perCommit<Value>(create: () => Value) {
+  const values = new WeakMap<Work, Value>();
+  return (work: Work) => {
+    const value = values.get(work) ?? create();
+    values.set(work, value);
+    return value;
+  };
+}

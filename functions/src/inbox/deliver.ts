@@ -1,10 +1,11 @@
+import type { User } from '@pipfold/domain/account/model';
 import { brandOf, type Brand } from '@pipfold/domain/channels/model';
 import { heldId } from '@pipfold/domain/ids';
 import type { InboxRef } from '@pipfold/domain/inbox/model';
 import { decidePush, type NoPushReason } from '@pipfold/domain/inbox/push';
 import { compact, uniq } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
-import type { Work } from '../core/work';
+import { perCommit, type Work } from '../core/work';
 
 export interface Notice {
   userId: string;
@@ -24,6 +25,9 @@ interface Push {
   token: string;
   silent: boolean;
 }
+
+/** The users that a commit has charged a push to, with their new count. */
+const chargedIn = perCommit(() => new Map<string, User>());
 
 async function handOff({ services }: Work, pushes: Push[]) {
   const results = await Promise.allSettled(
@@ -47,11 +51,12 @@ export async function deliver(
   const userIds = uniq(notices.map((notice) => notice.userId));
   const found = compact(await work.getAll(userIds.map((id) => db.users.doc(id))));
   const users = new Map(found.map((user) => [user.id, user]));
+  const charged = chargedIn(work);
   const pushes: Push[] = [];
 
   const outcomes = notices.map((notice) => {
     const { userId, channel, ref, title, body } = notice;
-    const user = users.get(userId);
+    const user = charged.get(userId) ?? users.get(userId);
     if (!user) return 'skipped';
 
     const id = heldId(userId, notice.key);
@@ -71,7 +76,7 @@ export async function deliver(
     const { available } = services.push;
     const decision = decidePush(user, { channelId: channel.id, now, available });
     if (decision.outcome === 'pushed') {
-      users.set(userId, { ...user, pushes: decision.pushes });
+      charged.set(userId, { ...user, pushes: decision.pushes });
       work.update(db.users.doc(userId), { pushes: decision.pushes });
       pushes.push({ notice, token: decision.token, silent: decision.silent });
     }

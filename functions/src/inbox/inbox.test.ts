@@ -55,6 +55,14 @@ describe('a push', () => {
     expect(await send(user)).toEqual(['pushed']);
   });
 
+  it('stays capped when a send from before midnight finishes after it', async () => {
+    const user = await server.addUser({ pushes: { day: '2027-03-11', count: 3 } });
+    server.setTime('2027-03-10T23:59:59.999-05:00');
+    await send(user);
+    server.advance(1);
+    expect(await send(user)).toEqual(['capped']);
+  });
+
   it('goes without sound from 22:00 until 08:00 where the user is', async () => {
     const user = await server.addUser({ timeZone: 'Asia/Tokyo' });
     server.setTime('2027-03-10T21:59:59.999+09:00');
