@@ -2,14 +2,14 @@ import type { Campaign } from '@pipfold/domain/campaigns/model';
 import { canExtend, nextChangeOf, statusAt } from '@pipfold/domain/campaigns/status';
 import { refuse } from '@pipfold/domain/refusals';
 import type { ChannelCall, Handler } from '../core/handler';
-import { startJob, type Job } from '../core/jobs';
+import { startJob } from '../core/jobs';
 import { once } from '../core/once';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { endOfDay } from '../core/zones';
+import { discardSendJob } from './discardSendJob';
 import { asDraft } from './drafts';
 import { readOwn, requireOwn } from './ownCampaign';
-import { discard } from './recipients';
 import { rulesOf } from './rulesOf';
 import { catchUp, endCampaign } from './status';
 
@@ -45,18 +45,6 @@ export const extend: Handler<'campaigns.extend'> = (call, { campaignId, endDay }
     work.update(work.db.campaigns.doc(campaignId), { endsAt, changesAt, updatedAt: work.now });
     await rulesOf(campaign.kind).extend?.(work, campaign, endsAt);
   });
-
-export const discardSendJob: Job<{ campaignId: string; sendId: string }> = {
-  kind: 'discardSend',
-  steps: [
-    (context, { sendId }) => discard(context, sendId),
-    (context, { campaignId, sendId }) =>
-      transact(context, async (work) => {
-        const ref = work.db.campaigns.doc(campaignId);
-        if ((await work.get(ref))?.send?.id === sendId) work.update(ref, { send: null });
-      }),
-  ],
-};
 
 async function requireUnattached(work: Work, campaignId: string) {
   const [pip] = await work.query(work.db.pips.where('couponId', '==', campaignId).limit(1));

@@ -1,5 +1,6 @@
 import type { Area } from '../core/handler';
-import { discardSendJob, end, extend, unschedule } from './changes';
+import { end, extend, unschedule } from './changes';
+import { discardSendJob } from './discardSendJob';
 import { deleteDraft, duplicate, saveDraft } from './drafts';
 import { publish } from './publish';
 import { review } from './review';

@@ -11,6 +11,7 @@ import {
   recipientsOf,
 } from '../../test/campaigns';
 import { publishCoupon } from '../../test/coupons';
+import { runLateJobs } from '../../test/races';
 import { createTestServer, refusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
@@ -74,7 +75,7 @@ describe('Publish', () => {
 
     await Promise.all([tap(), tap()]);
     await tap();
-    await server.runJobs();
+    await runLateJobs(server);
 
     expect(server.pushes).toHaveLength(1);
     expect(await readAll(server.db.recipientPages)).toHaveLength(1);

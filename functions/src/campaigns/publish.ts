@@ -1,16 +1,19 @@
 import { CAMPAIGN_LIMITS, type Campaign } from '@pipfold/domain/campaigns/model';
 import type { CampaignWithDraft } from '@pipfold/domain/campaigns/operations';
 import { nextChangeOf } from '@pipfold/domain/campaigns/status';
-import { isRefusal, refuse } from '@pipfold/domain/refusals';
+import { refuse } from '@pipfold/domain/refusals';
 import { DAY } from '@pipfold/domain/time';
 import { isEqual } from 'es-toolkit';
 import type { ChannelCall, Handler } from '../core/handler';
+import { LONGEST_REQUEST, scheduleJob } from '../core/jobs';
+import { randomId } from '../core/random';
 import { spend, type RateLimit } from '../core/rateLimit';
-import { transact } from '../core/transact';
+import { transact, transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
+import { discardSendJob } from './discardSendJob';
 import { asDraft } from './drafts';
 import { requireOwn } from './ownCampaign';
-import { discard, freeze } from './recipients';
+import { freeze } from './recipients';
 import { assess } from './review';
 import { rulesOf } from './rulesOf';
 import { startSend } from './sendJob';
@@ -23,6 +26,21 @@ async function isRepeat(call: ChannelCall, work: Work, { campaignId, draft }: Ca
   if (!stored) return false;
   if (requireOwn(call, stored).status === 'draft') return stored.send ? refuse('busy') : false;
   return isEqual(stored.draft, draft) || refuse('notDraft');
+}
+
+/** Freezes the recipients, with a job that removes them again unless Publish commits and cancels it. */
+async function prepareSend(
+  call: ChannelCall,
+  campaignId: string,
+  userIds: string[],
+  heldBackCount: number,
+) {
+  const sendId = randomId();
+  const cleanUp = await transactWithoutLocks(call, (work) =>
+    scheduleJob(work, discardSendJob, { campaignId, sendId }, LONGEST_REQUEST),
+  );
+  const send = await freeze(call, { sendId, channelId: call.channel.id }, userIds, heldBackCount);
+  return { send, cleanUp };
 }
 
 export const publish: Handler<'campaigns.publish'> = async (call, input) => {
@@ -38,27 +56,21 @@ export const publish: Handler<'campaigns.publish'> = async (call, input) => {
   const { heldBackCount, ...decided } = review;
   const { status, visibility } = review;
   const { title } = plan;
-  const send = userIds && (await freeze(call, channelId, userIds, heldBackCount));
+  const prepared = userIds && (await prepareSend(call, id, userIds, heldBackCount));
   // Grants are given at once, so that they are in place the moment their campaign starts.
   const sendsNow = status === 'live' || !('announce' in rulesOf(kind));
-  const dropFrozen = async () => send && discard(call, send.id);
 
-  const published = await transact(call, async (work) => {
-    if (await isRepeat(call, work, input)) return false;
+  await transact(call, async (work) => {
+    if (await isRepeat(call, work, input)) return;
+    if (prepared) work.delete(prepared.cleanUp);
     const campaign: Campaign = {
       ...asDraft({ id, channelId, kind, draft }, work.now),
       ...decided,
       title,
       changesAt: nextChangeOf(review),
-      send: send && sendsNow ? startSend(work, id, send) : send,
+      send: prepared && (sendsNow ? startSend(work, id, prepared.send) : prepared.send),
     };
     work.set(work.db.campaigns.doc(id), campaign);
     await plan.create(work, { id, channelId, title, visibility, status });
-    return true;
-  }).catch(async (error: unknown) => {
-    // After any other error the commit may have gone through, and then it needs its pages.
-    if (isRefusal(error)) await dropFrozen();
-    throw error;
   });
-  if (!published) await dropFrozen();
 };

@@ -1,18 +1,15 @@
 import type { Send } from '@pipfold/domain/campaigns/model';
 import { chunk, partition, sampleSize } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { Context } from '../core/context';
-import { randomId } from '../core/random';
 import type { RecipientPage } from './records';
 
 /** One page is one commit of the send. */
 export const RECIPIENTS_PER_PAGE = 250;
 
 // Every id is also an index entry, and a commit holds 10 MiB with its index entries.
-const PAGES_PER_COMMIT = 20;
+export const PAGES_PER_COMMIT = 20;
 const COMMITS_AT_ONCE = 4;
-const DELETES_PER_COMMIT = 500;
 
 export const pageRef = ({ db }: Context, sendId: string, index: number) =>
   db.recipientPages.doc(`${sendId}_${index}`);
@@ -23,11 +20,10 @@ export const pagesOf = ({ db }: Context, sendId: string) =>
 /** Stores one snapshot of the recipients. It has no effect until a campaign names its send. */
 export async function freeze(
   context: Context,
-  channelId: string,
+  { sendId, channelId }: Pick<RecipientPage, 'sendId' | 'channelId'>,
   userIds: string[],
   heldBackCount: number,
 ): Promise<Send> {
-  const sendId = randomId();
   const paged = (ids: string[], state: RecipientPage['state']) =>
     chunk(ids, RECIPIENTS_PER_PAGE).map((page) => ({ sendId, channelId, userIds: page, state }));
 
@@ -48,21 +44,4 @@ export async function freeze(
 
   const reach = heldBackCount > 0 ? { heldBack: heldBackCount } : {};
   return { id: sendId, pages: toSend.length, state: 'waiting', startedAt: null, reach };
-}
-
-async function deleteAll({ firestore }: Context, query: Query<unknown>, perCommit: number) {
-  for (let more = true; more;) {
-    const { docs } = await query.select().limit(perCommit).get();
-    const batch = firestore.batch();
-    // A document that a later send has written since the read is no longer ours to delete.
-    for (const { ref, updateTime } of docs) batch.delete(ref, { lastUpdateTime: updateTime });
-    await batch.commit();
-    more = docs.length === perCommit;
-  }
-}
-
-/** Removes what a send left behind. Its pages go first, so that it can give no further grants. */
-export async function discard(context: Context, sendId: string) {
-  await deleteAll(context, pagesOf(context, sendId), PAGES_PER_COMMIT);
-  await deleteAll(context, context.db.grants.where('sendId', '==', sendId), DELETES_PER_COMMIT);
 }

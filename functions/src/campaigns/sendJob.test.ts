@@ -12,6 +12,7 @@ import {
   publishOnly,
   recipientsOf,
 } from '../../test/campaigns';
+import { runLateJobs } from '../../test/races';
 import { createTestServer } from '../../test/testServer';
 import { readAll } from '../core/database';
 import { pageRef, RECIPIENTS_PER_PAGE } from './recipients';
@@ -127,7 +128,7 @@ describe('a send', () => {
     await expectSentExactlyOnce();
   });
 
-  it('goes out once where Publish broke after freezing and was tried again', async () => {
+  it('goes out once, and leaves no spare pages, where Publish broke after freezing', async () => {
     await onCampaign(server, shop, 'campaigns.end', id);
     id = randomUUID();
     const publish = () =>
@@ -136,8 +137,10 @@ describe('a send', () => {
     breakCommit(1, fail);
     await expect(publish()).rejects.toThrow('The connection broke.');
     await publish();
-    await server.runJobs();
+    await runLateJobs(server);
     await expectSentExactlyOnce();
+    const pages = server.db.recipientPages.where('channelId', '==', shop.channelId);
+    expect((await readAll(pages)).filter(({ state }) => state === 'waiting')).toEqual([]);
   });
 
   it('repeats nothing when two workers are on the same pages at the same time', async () => {
