@@ -41,6 +41,28 @@ test(
   },
 );
 
+test("a coupon's page starts a pip that carries it to the same audience", async ({
+  newShop,
+  open,
+  db,
+}) => {
+  const shop = await newShop();
+  await Promise.all([shop.addMember({}, { tags: ['vip'] }), shop.addMember()]);
+  const couponId = await publishCoupon(shop, { audience: { tags: ['vip'] } });
+  const office = await open(shop.owner, `/office/campaign/${couponId}`);
+
+  await office.getByRole('button', { name: /^Announce it with a pip/ }).click();
+  await field(office, 'Title').fill('A treat for you');
+  await field(office, 'Message').fill('This week only.');
+  await button(office, 'Next').click();
+  await expect(office.getByText('1 of 2 members')).toBeVisible();
+  await button(office, 'Next').click();
+  await button(office, 'Publish').click();
+
+  await expect(office.getByText('got it in their Inbox')).toBeVisible();
+  expect((await db.pips.get()).docs.map((pip) => pip.get('couponId'))).toEqual([couponId]);
+});
+
 test('an amount with a decimal comma is the same after the draft is reopened', async ({
   newShop,
   open,

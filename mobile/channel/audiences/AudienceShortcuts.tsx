@@ -3,9 +3,10 @@ import { presetsOn } from '@pipfold/domain/audiences/presets';
 import { isEqual } from 'es-toolkit';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
+import { useChannelToday } from '@/channel/useChannelToday';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useChannelToday, useSavedAudiences } from './queries';
+import { useSavedAudiences } from './queries';
 
 type Props = { value: Audience; onChange: (audience: Audience) => void; wrap?: boolean };
 

@@ -3,12 +3,12 @@ import { LAPSED, newMembersOn, REGULARS } from '@pipfold/domain/audiences/preset
 import { day } from '@pipfold/domain/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useChannelToday } from '@/channel/useChannelToday';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { Stepper } from '@/components/ui/Stepper';
-import { useChannelToday } from './queries';
 
 const KINDS = ['visitedWithinDays', 'inactiveDays', 'joinedAfter'] as const;
 const DAYS = { min: 1, max: AUDIENCE_LIMITS.days };

@@ -1,14 +1,10 @@
 import { AUDIENCE_LIMITS } from '@pipfold/domain/audiences/model';
-import { dayOf } from '@pipfold/domain/time';
 import { sortBy } from 'es-toolkit';
 import { useDoc } from '@/lib/data/useDoc';
 import { useList } from '@/lib/data/useList';
-import { useNow } from '@/lib/data/useNow';
 import { useOffice } from '@/lib/session/useOffice';
 
 export const useChannelTags = () => useDoc('channelTags', useOffice().channel.id, { live: true });
-
-export const useChannelToday = () => dayOf(useNow(), useOffice().channel.timeZone);
 
 /** Oldest first. Staff have none. */
 export function useSavedAudiences() {

@@ -55,7 +55,7 @@ export function CampaignTableRow({ campaign }: Props) {
         <Text variant="small" numberOfLines={1}>
           {describeAudience(draft.audience)}
         </Text>
-        {count !== null && (
+        {count !== null && count > 0 && (
           <Text variant="caption" tone="muted">
             {t('campaigns.members', { count })}
           </Text>

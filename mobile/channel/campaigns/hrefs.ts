@@ -13,6 +13,8 @@ export type EditorParams = {
   id?: string;
   /** The audience to start from, as JSON. */
   audience?: string;
+  /** The coupon that a new pip starts with. */
+  coupon?: string;
   /** Goes back after Publish, to the editor that opened this one. */
   then?: 'back';
 };

@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import type { FieldPath, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Action } from '@/components/ui/action';
+import type { EditorParams } from './hrefs';
 
 export type DraftForm<Kind extends CampaignKind> = UseFormReturn<Drafts[Kind], unknown, unknown>;
 
@@ -27,7 +28,7 @@ export interface Fact {
 /** What one kind of campaign brings to the editor and the page that all kinds share. */
 export interface KindUi<Kind extends CampaignKind> {
   kind: Kind;
-  blank(channel: Channel, now: Instant): Drafts[Kind];
+  blank(channel: Channel, now: Instant, params: EditorParams): Drafts[Kind];
   /** Passes only a draft that is fit to publish. */
   schema(channel: Channel): z.ZodType<unknown, Drafts[Kind]>;
   /** The steps before Review. */

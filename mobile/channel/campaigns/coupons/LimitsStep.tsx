@@ -1,13 +1,11 @@
 import { COUPON_LIMITS } from '@pipfold/domain/coupons/model';
-import { dayOf } from '@pipfold/domain/time';
 import { useTranslation } from 'react-i18next';
+import { useChannelToday } from '@/channel/useChannelToday';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/FormField';
 import { Grid } from '@/components/ui/Grid';
 import { OptionalNumber } from '@/components/ui/OptionalNumber';
 import { Stepper } from '@/components/ui/Stepper';
-import { useNow } from '@/lib/data/useNow';
-import { useOffice } from '@/lib/session/useOffice';
 import type { StepProps } from '../kindUi';
 
 const USUAL_QUANTITY = 50;
@@ -15,7 +13,7 @@ const USUAL_QUANTITY = 50;
 /** The coupon editor's second step: when it works and how many there are. */
 export function LimitsStep({ form: { control } }: StepProps<'coupon'>) {
   const { t } = useTranslation();
-  const today = dayOf(useNow(), useOffice().channel.timeZone);
+  const today = useChannelToday();
 
   return (
     <>

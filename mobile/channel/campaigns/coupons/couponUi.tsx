@@ -6,6 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { formatDay } from '@/lib/format/dates';
 import { formatNumber } from '@/lib/format/numbers';
 import type { KindUi } from '../kindUi';
+import { AnnounceCoupon } from './AnnounceCoupon';
 import { AudienceStep } from './AudienceStep';
 import { CouponStock } from './CouponStock';
 import { LimitsStep } from './LimitsStep';
@@ -44,6 +45,11 @@ export const couponUi: KindUi<'coupon'> = {
     },
     { icon: UserRound, label: t('coupons.editor.perMember'), value: formatNumber(perMemberLimit) },
   ],
-  Extras: CouponStock,
+  Extras: ({ campaign }) => (
+    <>
+      <AnnounceCoupon campaign={campaign} />
+      <CouponStock campaign={campaign} />
+    </>
+  ),
   ManageExtras: WithdrawCoupon,
 };

@@ -67,6 +67,6 @@ export function CampaignEditor<Kind extends CampaignKind>({ ui }: Props<Kind>) {
     );
   }
 
-  const initial = { ...ui.blank(channel, now), audience };
+  const initial = { ...ui.blank(channel, now, params), audience };
   return <DraftEditor ui={ui} campaignId={campaignId} initial={initial} isStored={false} />;
 }

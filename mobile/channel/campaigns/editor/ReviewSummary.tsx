@@ -38,6 +38,9 @@ export function ReviewSummary({ kind, review }: Props) {
           </Text>
         </View>
       </View>
+      {kind === 'pip' && recipientCount === 0 && (
+        <Notice message={t('campaigns.review.noMembers')} />
+      )}
       {heldBackCount > 0 && (
         <Notice message={t('campaigns.review.heldBack', { count: heldBackCount })} />
       )}

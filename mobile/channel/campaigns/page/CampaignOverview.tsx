@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { useNow } from '@/lib/data/useNow';
 import { formatDateTime } from '@/lib/format/dates';
+import { formatNumber } from '@/lib/format/numbers';
 import { useOffice } from '@/lib/session/useOffice';
 import { audienceFacts, CampaignFacts, endFacts } from '../CampaignFacts';
 import { CampaignActions } from './CampaignActions';
@@ -26,11 +27,13 @@ export function CampaignOverview<Kind extends CampaignKind>({ campaign }: Props<
   const { draft, recipientCount: count } = campaign;
   const ui = uiOf(campaign.kind);
 
+  // A coupon or card that later joiners get too has no list of recipients.
+  const hasRecipients = campaign.kind === 'pip' || campaign.visibility === 'granted';
   const facts = [
     {
       icon: UserCheck,
-      label: t('campaigns.facts.recipients'),
-      value: t('campaigns.members', { count }),
+      label: t(hasRecipients ? 'campaigns.facts.recipients' : 'campaigns.facts.membersThen'),
+      value: hasRecipients ? t('campaigns.members', { count }) : formatNumber(count),
     },
     ...audienceFacts(draft.audience, campaign.visibility),
     {

@@ -1,28 +1,27 @@
 import { USUAL_PIP_DAYS } from '@pipfold/domain/pips/draft';
-import { addDays, dayOf, type Day } from '@pipfold/domain/time';
+import { addDays, type Day } from '@pipfold/domain/time';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useChannelToday } from '@/channel/useChannelToday';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/FormField';
+import { Grid } from '@/components/ui/Grid';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { TimeField } from '@/components/ui/TimeField';
-import { useNow } from '@/lib/data/useNow';
 import { useOffice } from '@/lib/session/useOffice';
 import type { StepProps } from '../kindUi';
 
 const SUGGESTED_END_TIME = '18:00';
-const PAIR = 'flex-row flex-wrap gap-3';
-const HALF = 'min-w-40 flex-1';
+const FIELD_WIDTH = 160;
 
 /** When a pip goes out and when it ends, on the channel's clock. */
 export function WindowFields({ form: { control, getValues, setValue } }: StepProps<'pip'>) {
   const { t } = useTranslation();
   const { timeZone } = useOffice().channel;
-  const today = dayOf(useNow(), timeZone);
+  const today = useChannelToday();
   const endTime = useWatch({ control, name: 'endTime' });
   // Not derived from the day, which is empty for a moment while it is being retyped.
   const [isLater, setIsLater] = useState(getValues('startDay') !== '');
@@ -52,7 +51,7 @@ export function WindowFields({ form: { control, getValues, setValue } }: StepPro
         }}
       />
       {isLater && (
-        <View className={PAIR}>
+        <Grid minItemWidth={FIELD_WIDTH} maxColumns={2}>
           <FormField control={control} name="startDay">
             {(field) => (
               <DateField
@@ -61,29 +60,24 @@ export function WindowFields({ form: { control, getValues, setValue } }: StepPro
                 hint={field.value ? undefined : t('pips.editor.noStartDay')}
                 min={today}
                 onChange={startOn}
-                className={HALF}
               />
             )}
           </FormField>
           <FormField control={control} name="startTime">
-            {(field) => (
-              <TimeField {...field} label={t('pips.editor.startTime')} className={HALF} />
-            )}
+            {(field) => <TimeField {...field} label={t('pips.editor.startTime')} />}
           </FormField>
-        </View>
+        </Grid>
       )}
-      <View className={PAIR}>
+      <Grid minItemWidth={FIELD_WIDTH} maxColumns={endTime === '' ? 1 : 2}>
         <FormField control={control} name="endDay">
-          {(field) => (
-            <DateField {...field} label={t('pips.editor.endDay')} min={today} className={HALF} />
-          )}
+          {(field) => <DateField {...field} label={t('pips.editor.endDay')} min={today} />}
         </FormField>
         {endTime !== '' && (
           <FormField control={control} name="endTime">
-            {(field) => <TimeField {...field} label={t('pips.editor.endTime')} className={HALF} />}
+            {(field) => <TimeField {...field} label={t('pips.editor.endTime')} />}
           </FormField>
         )}
-      </View>
+      </Grid>
       <Checkbox
         label={t('pips.editor.allDay')}
         value={endTime === ''}

@@ -1,3 +1,4 @@
+import { id } from '@pipfold/domain/fields';
 import { blankPip, pipForm } from '@pipfold/domain/pips/draft';
 import { isRefusal } from '@pipfold/domain/refusals';
 import { t } from 'i18next';
@@ -16,7 +17,10 @@ const attachedOrNone = (part: string | null) => t(part ? 'pips.facts.attached' :
 
 export const pipUi: KindUi<'pip'> = {
   kind: 'pip',
-  blank: blankPip,
+  blank: (channel, now, { coupon }) => ({
+    ...blankPip(channel, now),
+    couponId: id.safeParse(coupon).data ?? null,
+  }),
   schema: () => pipForm,
   steps: () => [
     { title: t('pips.editor.message'), fields: ['title', 'body'], Fields: MessageStep },

@@ -27,7 +27,7 @@ export function RecipientsScreen() {
         query={useRecipients(campaignId, search)}
         header={
           <SearchField
-            label={t('pips.recipients.search')}
+            label={t('members.search')}
             maxLength={MEMBER_LIMITS.searchLength}
             value={typed}
             onChange={setTyped}
