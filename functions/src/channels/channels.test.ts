@@ -4,8 +4,10 @@ import { uniq } from 'es-toolkit';
 import { geohashForLocation } from 'geofire-common';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addCrowd, publishPip } from '../../test/campaigns';
+import { beforeNextCommit, runLateJobs } from '../../test/races';
 import { CHANNEL_FORM, createTestServer, refusal } from '../../test/testServer';
 import { readAll } from '../core/database';
+import { createChannel } from './createChannel';
 import { refreshCards } from './refreshCards';
 
 let server, shop;
@@ -70,6 +72,15 @@ describe('creating a channel', () => {
     await expect(create(changes)).rejects.toMatchObject(refusal(code));
   });
 
+  it('is refused to an account that was deleted after the request began', async () => {
+    const user = await server.addUser();
+    const call = { ...(await server.context()), user, userId: user.id };
+    await server.call(user, 'account.delete');
+    await expect(createChannel(call, CHANNEL_FORM)).rejects.toMatchObject(
+      refusal('signInRequired'),
+    );
+  });
+
   it('happens once when the request is repeated', async () => {
     const first = await create({}, { requestId: 'again' });
     expect(await create({}, { requestId: 'again' })).toEqual(first);
@@ -124,6 +135,14 @@ describe('changing a channel', () => {
     await save({ name: 'Final Name' });
     await server.runJobs();
     expect(await cardNames()).toEqual(['Final Name']);
+  });
+
+  it('reaches the card of someone who was joining at that moment', async () => {
+    const joiner = await server.addUser();
+    beforeNextCommit(() => save({ name: 'New Name' }).then(server.runJobs));
+    await server.call(joiner, 'members.join', { channelId: shop.channelId });
+    await runLateJobs(server);
+    expect(await cardNames()).toEqual(['New Name']);
   });
 
   it('reaches the card of someone who left, in case they come back', async () => {

@@ -1,4 +1,5 @@
 import { DEFAULT_LOYALTY } from '@pipfold/domain/channels/model';
+import { refuse } from '@pipfold/domain/refusals';
 import type { Handler } from '../core/handler';
 import { once } from '../core/once';
 import { randomId } from '../core/random';
@@ -11,6 +12,8 @@ export const createChannel: Handler<'channels.create'> = (call, form) =>
   transact(
     call,
     once(call, async (work) => {
+      // Read in this commit, so that an account that is being deleted leaves no channel behind.
+      const owner = (await work.get(work.db.users.doc(call.userId))) ?? refuse('signInRequired');
       await requireRoomToOwn(work, call.userId);
       const channel = {
         ...form,
@@ -23,7 +26,7 @@ export const createChannel: Handler<'channels.create'> = (call, form) =>
         createdAt: work.now,
       };
       work.create(work.db.channels.doc(channel.id), { ...channel, ...mapIndexOf(channel) });
-      await giveRole(work, channel.id, call.user, 'owner');
+      await giveRole(work, channel.id, owner, 'owner');
       return { channelId: channel.id };
     }),
   );

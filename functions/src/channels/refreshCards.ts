@@ -6,6 +6,7 @@ import { transact } from '../core/transact';
 /** Brings a channel's name, look and status to every member's Wallet card. */
 export const refreshCards: Job<{ channelId: string }> = {
   kind: 'refreshCards',
+  secondPass: true,
   steps: [
     eachPage(
       ({ db }, { channelId }) => db.memberships.where('channelId', '==', channelId),
