@@ -29,7 +29,7 @@ export function CouponToRedeem({ coupon, redeemed, report }: Props) {
       <CouponTicket
         coupon={coupon}
         channel={channel}
-        note={t('scan.coupon.until', { date: formatDate(validTo - 1, channel.timeZone) })}
+        note={t('coupons.ticket.until', { date: formatDate(validTo - 1, channel.timeZone) })}
       >
         {terms ? <Text variant="small">{terms}</Text> : null}
       </CouponTicket>

@@ -2,8 +2,8 @@ import type { StaffInvite } from '@pipfold/domain/staff/model';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { QrCode } from '@/components/ui/QrCode';
 import { Sheet } from '@/components/ui/Sheet';
@@ -35,21 +35,19 @@ export function InviteSheet({ invite: { token, url, expiresAt }, onClose }: Prop
       <Text variant="small" tone="muted" className="text-center">
         {t('staff.invite.message', { when: formatDateTime(expiresAt, timeZone) })}
       </Text>
-      <View className="flex-row flex-wrap gap-3">
+      <Grid minItemWidth={128} maxColumns={2}>
         <Button
-          className="grow basis-32"
           variant="secondary"
           icon={Copy}
           label={t('staff.invite.copy')}
           onPress={() => void copyLink(url)}
         />
         <Button
-          className="grow basis-32"
           icon={Share}
           label={t('common.share')}
           onPress={() => void shareLink({ url, title: t('staff.invite.shareTitle', { name }) })}
         />
-      </View>
+      </Grid>
       <Button
         size="sm"
         variant="ghost"

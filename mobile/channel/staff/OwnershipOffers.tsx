@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChannelLogo } from '@/components/ChannelLogo';
 import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
@@ -33,18 +34,18 @@ function Offer({ channelId }: { channelId: string }) {
         {t('staff.offer.message')}
       </Text>
       {answer.error && <Notice tone="danger" message={errorText(answer.error)} />}
-      <View className="flex-row flex-wrap gap-3">
+      <Grid minItemWidth={96} maxColumns={2}>
         {[false, true].map((accept) => (
           <Button
             key={String(accept)}
-            className="grow basis-24"
+
             variant={accept ? 'primary' : 'secondary'}
             label={t(accept ? 'staff.offer.accept' : 'staff.offer.decline')}
             loading={answer.isPending && answer.variables.accept === accept}
             onPress={() => answer.mutate({ channelId, accept })}
           />
         ))}
-      </View>
+      </Grid>
     </Panel>
   );
 }

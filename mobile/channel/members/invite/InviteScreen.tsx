@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardFace } from '@/components/CardFace';
 import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
 import { ListRow } from '@/components/ui/ListRow';
 import { QrCode } from '@/components/ui/QrCode';
 import { QueryView } from '@/components/ui/QueryView';
@@ -38,21 +39,19 @@ function ShareInvite({ url }: Props) {
           {url}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-3">
+      <Grid minItemWidth={128} maxColumns={2}>
         <Button
           label={t('members.invite.copy')}
           icon={Copy}
           variant="secondary"
           onPress={() => copyLink(url)}
-          className="min-w-32 flex-1"
         />
         <Button
           label={t('members.invite.share')}
           icon={Share}
           onPress={() => shareLink({ url, title })}
-          className="min-w-32 flex-1"
         />
-      </View>
+      </Grid>
     </Section>
   );
 }
