@@ -33,6 +33,7 @@ export type RefusalCode =
   // Members
   | 'notMember'
   | 'memberLeft'
+  | 'walletFull'
   | 'memberNumberUnknown'
   | 'tooManyTags'
   | 'tagChanging'
@@ -46,6 +47,7 @@ export type RefusalCode =
   | 'notDraft'
   | 'tooManyDrafts'
   | 'tooManyPublicPips'
+  | 'tooManyCoupons'
   | 'notScheduled'
   | 'notLive'
   | 'endsBeforeStart'
@@ -67,6 +69,7 @@ export type RefusalCode =
   | 'notOffered'
   | 'fullyClaimed'
   | 'memberLimitReached'
+  | 'tooManyHeldCoupons'
   | 'campaignEnded'
   | 'couponNotStarted'
   | 'couponExpired'

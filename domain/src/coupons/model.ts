@@ -14,6 +14,8 @@ export const COUPON_LIMITS = {
   terms: 300,
   totalQty: 1_000_000,
   perMember: 20,
+  /** Live or scheduled, at one channel. */
+  atOnce: 30,
 } as const;
 
 /** An amount is in whole minor units of its currency. */

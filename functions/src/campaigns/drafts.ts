@@ -3,8 +3,8 @@ import { CAMPAIGN_LIMITS, type Campaign } from '@pipfold/domain/campaigns/model'
 import { refuse } from '@pipfold/domain/refusals';
 import { tidyLine } from '@pipfold/domain/text';
 import type { Instant } from '@pipfold/domain/time';
-import { countOf } from '../core/database';
 import type { ChannelCall, Handler } from '../core/handler';
+import { requireRoom } from '../core/requireRoom';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { requireOwnImage } from '../media/requireOwnImage';
@@ -34,18 +34,15 @@ function requireDraft(call: ChannelCall, campaign: Campaign) {
   if (requireOwn(call, campaign).status !== 'draft') refuse('notDraft');
 }
 
-async function requireRoomForDraft({ db, channel }: ChannelCall) {
-  const limit = CAMPAIGN_LIMITS.drafts;
-  const drafts = db.campaigns.where('channelId', '==', channel.id).where('status', '==', 'draft');
-  if ((await countOf(drafts)) >= limit) refuse('tooManyDrafts', { limit });
-}
+const draftsOf = ({ db, channel }: ChannelCall) =>
+  db.campaigns.where('channelId', '==', channel.id).where('status', '==', 'draft');
 
 export async function storeDraft(call: ChannelCall, work: Work, written: Written) {
   if ('imageUrl' in written.draft) requireOwnImage(call, written.draft.imageUrl);
   const ref = work.db.campaigns.doc(written.id);
   const stored = await work.get(ref);
   if (stored) requireDraft(call, stored);
-  else await requireRoomForDraft(call);
+  else await requireRoom(draftsOf(call), CAMPAIGN_LIMITS.drafts, 'tooManyDrafts');
   work.set(ref, { ...asDraft(written, work.now), send: stored?.send ?? null });
 }
 

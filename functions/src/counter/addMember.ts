@@ -4,7 +4,7 @@ import type { ChannelCall, Handler } from '../core/handler';
 import { transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
 import { deliver } from '../inbox/deliver';
-import { enrol } from '../members/membership';
+import { enrolIfRoom } from '../members/join';
 import { guestOf } from './guest';
 import { holderOf } from './scan';
 
@@ -20,7 +20,7 @@ async function enrolAndTell(work: Work, { channel, role }: ChannelCall, userId: 
       body: "Your code was scanned at the till. If that wasn't you, leave and reset your code.",
     },
   ]);
-  return enrol(work, channel, user, role.cashierId);
+  return enrolIfRoom(work, channel, user, role.cashierId);
 }
 
 /** Enrols the holder of a scanned member QR. Doing it again changes nothing. */

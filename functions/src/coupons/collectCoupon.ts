@@ -12,15 +12,17 @@ import {
 import { heldId, seatId } from '@pipfold/domain/ids';
 import { refuse } from '@pipfold/domain/refusals';
 import { addDays, dayOf, type Instant } from '@pipfold/domain/time';
+import { WALLET_LIMITS } from '@pipfold/domain/wallet/model';
 import { pick } from 'es-toolkit';
 import { record } from '../activity/recorder';
 import type { Handler, UserCall } from '../core/handler';
 import { startJob } from '../core/jobs';
 import { once } from '../core/once';
+import { requireRoom } from '../core/requireRoom';
 import { transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
 import { endOfDay } from '../core/zones';
-import { enrol } from '../members/membership';
+import { enrolIfRoom } from '../members/join';
 import { canReadPip } from '../pips/canReadPip';
 import { alignCopies } from './alignCopies';
 import { sellOutJob } from './sellOutJob';
@@ -64,13 +66,14 @@ async function sourcePipId(call: UserCall, couponId: string, pipId: string) {
 async function collect(work: Work, { user }: UserCall, couponId: string, pipId: string | null) {
   const { db, now } = work;
   const userId = user.id;
+  const own = db.couponInstances.where('userId', '==', userId);
   const coupon = (await work.get(db.coupons.doc(couponId))) ?? refuse('notFound');
   const isLimited = coupon.totalQty !== null;
   const [channel, member, grant, copies, shard] = await Promise.all([
     work.get(db.channels.doc(coupon.channelId)).then(requireOpen),
     work.get(db.members.doc(seatId(coupon.channelId, userId))),
     coupon.visibility === 'granted' ? work.get(db.grants.doc(heldId(userId, couponId))) : null,
-    work.query(db.couponInstances.where('userId', '==', userId).where('couponId', '==', couponId)),
+    work.query(own.where('couponId', '==', couponId)),
     isLimited && !coupon.soldOut ? findStock(work, coupon) : null,
   ]);
 
@@ -78,7 +81,10 @@ async function collect(work: Work, { user }: UserCall, couponId: string, pipId: 
   const refusal = collectRefusal({ ...coupon, soldOut: isLimited && !shard }, collector, now);
   if (refusal) throw refusal;
 
-  await enrol(work, channel, user);
+  await Promise.all([
+    enrolIfRoom(work, channel, user),
+    requireRoom(own.where('state', '==', 'active'), WALLET_LIMITS.coupons, 'tooManyHeldCoupons'),
+  ]);
   if (shard) takeFromStock(work, shard);
   if (shard?.remaining === 1) startJob(work, sellOutJob, { couponId });
 

@@ -1,18 +1,27 @@
 import { finishedCoupon } from '@pipfold/domain/coupons/draft';
-import type { Coupon } from '@pipfold/domain/coupons/model';
+import { COUPON_LIMITS, type Coupon } from '@pipfold/domain/coupons/model';
 import { wordingOf } from '@pipfold/domain/coupons/wording';
 import type { KindRules } from '../campaigns/kindRules';
 import { windowOf } from '../campaigns/window';
 import { parseOrRefuse } from '../core/dispatch';
+import type { ChannelCall } from '../core/handler';
 import { startJob } from '../core/jobs';
+import { requireRoom } from '../core/requireRoom';
 import { alignCopiesJob } from './alignCopies';
 import { createStock, stockOf } from './stock';
 
+const runningCoupons = ({ db, channel }: ChannelCall) =>
+  db.campaigns
+    .where('channelId', '==', channel.id)
+    .where('kind', '==', 'coupon')
+    .where('status', 'in', ['live', 'scheduled']);
+
 export const couponKind: KindRules<'coupon'> = {
-  plan(call, draft) {
+  async plan(call, draft) {
     const { currency, timeZone } = call.channel;
     const form = parseOrRefuse(finishedCoupon(call.channel), draft);
     const window = windowOf(call, form);
+    await requireRoom(runningCoupons(call), COUPON_LIMITS.atOnce, 'tooManyCoupons');
 
     return {
       title: form.title,

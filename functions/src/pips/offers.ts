@@ -1,8 +1,7 @@
 import { PIP_LIMITS, type Pip } from '@pipfold/domain/pips/model';
-import { refuse } from '@pipfold/domain/refusals';
 import { updateChannel } from '../channels/updateChannel';
-import { countOf } from '../core/database';
 import type { ChannelCall } from '../core/handler';
+import { requireRoom } from '../core/requireRoom';
 import type { Work } from '../core/work';
 
 /** Keeps the channel's summary of its live public pips, which the map reads, true to `pip`. */
@@ -19,10 +18,9 @@ export async function showOnMap(work: Work, pip: Pip) {
 
 /** Bounds that summary, so that it can always be whole. */
 export async function requireRoomOnMap({ db, channel, now }: ChannelCall) {
-  const limit = PIP_LIMITS.publicAtOnce;
   const current = db.pips
     .where('channelId', '==', channel.id)
     .where('visibility', '==', 'public')
     .where('expireAt', '>', now);
-  if ((await countOf(current)) >= limit) refuse('tooManyPublicPips', { limit });
+  await requireRoom(current, PIP_LIMITS.publicAtOnce, 'tooManyPublicPips');
 }

@@ -1,18 +1,15 @@
-import { refuse } from '@pipfold/domain/refusals';
 import { stampCardForm } from '@pipfold/domain/stamps/draft';
 import { faceOf, STAMP_LIMITS } from '@pipfold/domain/stamps/model';
 import type { KindRules } from '../campaigns/kindRules';
-import { countOf } from '../core/database';
 import { parseOrRefuse } from '../core/dispatch';
+import { requireRoom } from '../core/requireRoom';
 import { liveCardsOf } from './queries';
 
 /** A stamp card is live from Publish until its owner ends it. */
 export const stampCardKind: KindRules<'stampCard'> = {
   async plan(call, draft) {
     const card = parseOrRefuse(stampCardForm, draft);
-    if ((await countOf(liveCardsOf(call, call.channel.id))) >= STAMP_LIMITS.liveCards) {
-      refuse('limitReached', { limit: STAMP_LIMITS.liveCards });
-    }
+    await requireRoom(liveCardsOf(call, call.channel.id), STAMP_LIMITS.liveCards);
 
     return {
       title: card.title,
