@@ -20,7 +20,8 @@ export function catchUp(copy: CouponInstance, coupon: Coupon): Partial<CouponIns
   if (copy.state === 'used' || copy.state === 'withdrawn') return null;
   if (coupon.withdrawn) return copy.state === 'active' ? { state: 'withdrawn' } : null;
   if (coupon.automation || coupon.validTo <= copy.validTo) return null;
-  return { state: 'active', validTo: coupon.validTo, remindAt: coupon.validTo - REMINDER_LEAD };
+  const { validTo, timeZone } = coupon;
+  return { state: 'active', validTo, timeZone, remindAt: validTo - REMINDER_LEAD };
 }
 
 /** What takes back a use. The coupon may have been extended or withdrawn since. */

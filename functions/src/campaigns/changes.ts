@@ -38,12 +38,13 @@ export const end: Handler<'campaigns.end'> = (call, { campaignId }) =>
 export const extend: Handler<'campaigns.extend'> = (call, { campaignId, endDay }) =>
   change(call, campaignId, async (work, campaign) => {
     if (!canExtend(campaign, work.now)) refuse('notLive');
-    const endsAt = endOfDay(endDay, call.channel.timeZone);
+    const { timeZone } = call.channel;
+    const endsAt = endOfDay(endDay, timeZone);
     if (endsAt <= (campaign.endsAt ?? endsAt)) refuse('extendOnly');
 
     const changesAt = nextChangeOf({ ...campaign, endsAt });
     work.update(work.db.campaigns.doc(campaignId), { endsAt, changesAt, updatedAt: work.now });
-    await rulesOf(campaign.kind).extend?.(work, campaign, endsAt);
+    await rulesOf(campaign.kind).extend?.(work, campaign, endsAt, timeZone);
   });
 
 async function requireUnattached(work: Work, campaignId: string) {

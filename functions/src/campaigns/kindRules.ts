@@ -29,7 +29,8 @@ export interface KindRules<Kind extends CampaignKind> {
   /** Checks a draft strictly, for the review step and for Publish. It writes nothing. */
   plan(call: ChannelCall, draft: Drafts[Kind]): Plan | Promise<Plan>;
   setStatus(work: Work, campaign: Campaign<Kind>, status: 'live' | 'ended'): Step;
-  extend?(work: Work, campaign: Campaign<Kind>, endsAt: Instant): Step;
+  /** `endsAt` is the end of a day in `timeZone`, which may have changed since Publish. */
+  extend?(work: Work, campaign: Campaign<Kind>, endsAt: Instant, timeZone: string): Step;
   /** Undoes `create` for a scheduled campaign that goes back to draft. */
   remove?(work: Work, campaign: Campaign<Kind>): Step;
   /** Tells a page of recipients once the campaign is live. A kind without it gives quiet grants. */

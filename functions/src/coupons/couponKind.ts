@@ -48,8 +48,8 @@ export const couponKind: KindRules<'coupon'> = {
 
   setStatus: (work, { id }, status) => work.update(work.db.coupons.doc(id), { status }),
 
-  extend(work, { id }, validTo) {
-    work.update(work.db.coupons.doc(id), { validTo });
+  extend(work, { id }, validTo, timeZone) {
+    work.update(work.db.coupons.doc(id), { validTo, timeZone });
     startJob(work, alignCopiesJob, { couponId: id });
   },
 

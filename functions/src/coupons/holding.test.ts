@@ -109,6 +109,14 @@ describe('extending', () => {
     await redeem();
   });
 
+  it('names the new last day in the zone that the channel has moved to', async () => {
+    await server.db.channels.doc(shop.channelId).update({ timeZone: 'America/Los_Angeles' });
+    await asOwner('campaigns.extend', { endDay: '2027-04-10' });
+    await server.runJobs();
+    await sweepAt('2027-04-10T12:00Z');
+    expect((await inboxOf(server, holder))[0].body).toContain('April 10');
+  });
+
   it('brings back a copy that expired before the extension reached it', async () => {
     server.setTime('2027-04-01T03:59:59Z');
     await asOwner('campaigns.extend', { endDay: '2027-04-10' });
