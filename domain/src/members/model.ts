@@ -31,6 +31,8 @@ export interface Member extends MembershipCore {
   note: string;
   /** The last visit, or the join for someone who never came. */
   lastActiveAt: Instant;
+  /** True from a win-back pip until the next visit, so that such members can be counted. */
+  lapseAnswered?: boolean;
 }
 
 /** A tag that is being renamed on every member, or with `to` null taken off them. */

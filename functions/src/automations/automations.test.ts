@@ -92,6 +92,25 @@ describe('win-back', () => {
   const countLapsed = async () =>
     (await asOwner('automations.countLapsed', { inactiveDays: 30 })).count;
 
+  it('counts someone again who came back and lapsed anew, unless that visit is undone', async () => {
+    const member = await addMember();
+    const stampCardId = await publish(server, shop, 'stampCard', {
+      ...BLANK_STAMP_CARD,
+      title: 'Coffee',
+      reward: 'One free',
+    });
+    server.advance(35 * DAY);
+    await save('winBack');
+    server.advance(DAY);
+    const { entryId } = await asOwner('addStamp', { userId: member.id, stampCardId });
+    server.advance(35 * DAY);
+    expect(await countLapsed()).toBe(1);
+
+    await asOwner('counter.undo', { entryId });
+    await server.sweep();
+    expect(await countLapsed()).toBe(0);
+  });
+
   it('goes at once to as many as it said, and not again when switched off and on', async () => {
     const [away, regular] = [await addMember(), await addMember()];
     server.advance(35 * DAY);

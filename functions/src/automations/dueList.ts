@@ -1,5 +1,12 @@
-import { NOTHING_SENT, planFor, type ChannelTime } from '@pipfold/domain/automations/plan';
+import {
+  lapseIsAnswered,
+  NOTHING_SENT,
+  planFor,
+  type ChannelTime,
+  type SendHistory,
+} from '@pipfold/domain/automations/plan';
 import type { Channel } from '@pipfold/domain/channels/model';
+import type { Member } from '@pipfold/domain/members/model';
 import { DAY, dayOf, type Instant } from '@pipfold/domain/time';
 import { groupBy } from 'es-toolkit';
 import pMap from 'p-map';
@@ -10,6 +17,7 @@ import { eachDuePage, type Sweep } from '../core/sweep';
 import { transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
 import { instantAt } from '../core/zones';
+import { updateMember } from '../members/membership';
 import { dueRef } from './markDue';
 import { readMemberFacts } from './memberFacts';
 import type { AutomationDue } from './records';
@@ -23,6 +31,12 @@ const timeAt = ({ timeZone }: Channel, now: Instant): ChannelTime => ({
   instantAt: (day, time) => instantAt(day, time, timeZone),
 });
 
+function noteLapse(work: Work, member: Member, history: SendHistory) {
+  const lapseAnswered = lapseIsAnswered(history, member.lastActiveAt);
+  if (lapseAnswered !== Boolean(member.lapseAnswered))
+    updateMember(work, member, { lapseAnswered });
+}
+
 async function sendWhatIsDue(work: Work, channel: Channel, entries: AutomationDue[]) {
   const saved = await work.query(work.db.automations.where('channelId', '==', channel.id));
   const automations = saved.filter(({ enabledAt }) => enabledAt !== null);
@@ -33,13 +47,16 @@ async function sendWhatIsDue(work: Work, channel: Channel, entries: AutomationDu
   const addressed = entries.flatMap((entry): AddressedSend[] => {
     const { userId } = entry;
     const facts = factsOf.get(userId);
-    const { sends, ...next } = facts
-      ? planFor({ ...facts, history: entry.history }, automations, time)
-      : { sends: [], history: entry.history ?? NOTHING_SENT, dueAt: null };
-    // Writing for someone who is neither a member nor listed would bring back a deleted account's entry.
-    if (facts || entry.dueAt !== null) {
-      work.set(dueRef(work, channel.id, userId), { ...entry, ...next });
+    const ref = dueRef(work, channel.id, userId);
+    if (!facts) {
+      // With no date to clear, the entry may be a deleted account's, which a write would bring back.
+      if (entry.dueAt !== null) work.set(ref, { history: NOTHING_SENT, ...entry, dueAt: null });
+      return [];
     }
+
+    const { sends, ...next } = planFor({ ...facts, history: entry.history }, automations, time);
+    work.set(ref, { ...entry, ...next });
+    noteLapse(work, facts.member, next.history);
     return sends.map((send) => ({ ...send, userId }));
   });
 

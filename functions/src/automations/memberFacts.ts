@@ -1,6 +1,7 @@
 import type { Automation, AutomationKind } from '@pipfold/domain/automations/model';
 import type { MemberFacts } from '@pipfold/domain/automations/plan';
 import { seatId } from '@pipfold/domain/ids';
+import type { Member } from '@pipfold/domain/members/model';
 import { chunk, compact } from 'es-toolkit';
 import type { Work } from '../core/work';
 
@@ -23,7 +24,7 @@ export async function readMemberFacts(
   channelId: string,
   userIds: string[],
   automations: Automation[],
-): Promise<Map<string, Omit<MemberFacts, 'history'>>> {
+): Promise<Map<string, Omit<MemberFacts, 'history'> & { member: Member }>> {
   if (automations.length === 0) return new Map();
 
   const { db } = work;

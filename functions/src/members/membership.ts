@@ -18,7 +18,7 @@ const SHARED_FIELDS = ['tier', 'points', 'lastVisitAt', 'status'] as const;
 const REJOINS: RateLimit = { name: 'rejoin', times: 20, per: DAY };
 
 type MemberChanges = Partial<
-  Pick<Member, (typeof SHARED_FIELDS)[number] | 'displayName' | 'tags' | 'note'>
+  Pick<Member, (typeof SHARED_FIELDS)[number] | 'displayName' | 'tags' | 'note' | 'lapseAnswered'>
 >;
 
 /** The one writer of changes to a membership: it keeps the two halves in step. */
@@ -26,7 +26,10 @@ export function updateMember(work: Work, member: Member, changes: MemberChanges)
   const all = {
     ...changes,
     ...(changes.displayName && { searchKeys: searchKeysOf({ ...member, ...changes }) }),
-    ...('lastVisitAt' in changes && { lastActiveAt: changes.lastVisitAt ?? member.joinedAt }),
+    ...('lastVisitAt' in changes && {
+      lastActiveAt: changes.lastVisitAt ?? member.joinedAt,
+      lapseAnswered: false,
+    }),
   };
   work.update(work.db.members.doc(member.id), all);
 
