@@ -5,6 +5,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip } from '../../test/campaigns';
 import { createTestServer, refusal } from '../../test/testServer';
 import { readAll } from '../core/database';
+import { beginWork } from '../core/work';
+import { enrol } from './membership';
 
 const server = createTestServer();
 const { db } = server;
@@ -51,6 +53,17 @@ describe('joining', () => {
     const answers = await Promise.all(users.map(join));
 
     expect(new Set(answers.map((answer) => answer.memberNo)).size).toBe(20);
+  });
+
+  it('gives thousands who are enrolled in one commit a number of their own', async () => {
+    const emptyDatabase = { getAll: async () => [] };
+    const { work } = beginWork(await server.context(), emptyDatabase);
+    const members = await Promise.all(
+      range(4000).map((index) =>
+        enrol(work, shop.channel, { id: `user${index}`, displayName: 'Robin' }),
+      ),
+    );
+    expect(new Set(members.map(({ memberNo }) => memberNo)).size).toBe(members.length);
   });
 
   it('is refused at a suspended channel, and without a name', async () => {

@@ -10,7 +10,7 @@ import { randomInt } from 'node:crypto';
 import { record } from '../activity/recorder';
 import { markDue } from '../automations/markDue';
 import { spend, type RateLimit } from '../core/rateLimit';
-import type { Work } from '../core/work';
+import { perCommit, type Work } from '../core/work';
 
 const SHARED_FIELDS = ['tier', 'points', 'lastVisitAt', 'status'] as const;
 
@@ -38,11 +38,16 @@ export function updateMember(work: Work, member: Member, changes: MemberChanges)
   return { ...member, ...all };
 }
 
+const claimedIn = perCommit(() => new Set<string>());
+
 // Random, because a counter would make a rush of joins queue. No leading zero for spreadsheets to drop.
 async function claimMemberNumber(work: Work, channelId: string, userId: string): Promise<string> {
   const memberNo = String(randomInt(100_000, 1_000_000));
   const ref = work.db.memberNumbers.doc(memberNumberId(channelId, memberNo));
-  if (await work.get(ref)) return claimMemberNumber(work, channelId, userId);
+  const isTaken = (await work.get(ref)) || claimedIn(work).has(ref.id);
+  if (isTaken) return claimMemberNumber(work, channelId, userId);
+
+  claimedIn(work).add(ref.id);
   work.create(ref, { channelId, userId });
   return memberNo;
 }
