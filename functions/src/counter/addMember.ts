@@ -4,6 +4,7 @@ import type { ChannelCall, Handler } from '../core/handler';
 import { transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
 import { deliver } from '../inbox/deliver';
+import { noticeText } from '../locales/en';
 import { enrolIfRoom } from '../members/join';
 import { guestOf } from './guest';
 import { holderOf } from './scan';
@@ -16,8 +17,7 @@ async function enrolAndTell(work: Work, { channel, role }: ChannelCall, userId: 
       key: `added_${channel.id}`,
       channel,
       ref: { kind: 'added', id: channel.id },
-      title: `You're now a member of ${channel.name}`,
-      body: "Your code was scanned at the till. If that wasn't you, leave and reset your code.",
+      ...noticeText.added(channel.name),
     },
   ]);
   return enrolIfRoom(work, channel, user, role.cashierId);

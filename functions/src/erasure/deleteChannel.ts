@@ -8,6 +8,7 @@ import { eachPage, startJob, type Job, type JobStep } from '../core/jobs';
 import { lockOwnChannel } from '../core/requireOwn';
 import { transact } from '../core/transact';
 import { deliver } from '../inbox/deliver';
+import { noticeText } from '../locales/en';
 import { deletionSteps } from './retention';
 
 type Step = JobStep<{ channelId: string }>;
@@ -36,8 +37,7 @@ const dismissMembers: Step = eachPage(
         key: `closed_${channelId}`,
         channel: { ...channel, logoUrl: null },
         ref: { kind: 'closed', id: channelId } as const,
-        title: `${channel.name} has left Pipfold`,
-        body: 'Its card, coupons and stamps are no longer in your Wallet.',
+        ...noticeText.closed(channel.name),
       };
       const active = members.filter(({ status }) => status === 'active');
       await deliver(

@@ -2,6 +2,7 @@ import type { Channel } from '@pipfold/domain/channels/model';
 import { logoHtml, MARK } from '@pipfold/domain/look/brandHtml';
 import { html, Markup } from '@pipfold/domain/look/html';
 import { excerptOf } from '@pipfold/domain/pips/model';
+import { landingText, LANGUAGE, wayInText } from '../locales/en';
 import type { Landing } from './landing';
 import type { WayIn } from './waysIn';
 
@@ -16,7 +17,10 @@ function previewTags({ title, message, channel, imageUrl, url }: Page) {
   const image = imageUrl ?? channel?.logoUrl;
   return html`
     <meta property="og:type" content="website" />
-    <meta property="og:site_name" content="${channel ? `${channel.name} on Pipfold` : 'Pipfold'}" />
+    <meta
+      property="og:site_name"
+      content="${channel ? landingText.siteName(channel.name) : 'Pipfold'}"
+    />
     <meta property="og:title" content="${title}" />
     <meta property="og:description" content="${excerptOf(message)}" />
     <meta property="og:url" content="${url}" />
@@ -44,7 +48,7 @@ export function landingPage(page: Page) {
   const needsInstalling = channel && ways.some((way) => way.isStore);
 
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${LANGUAGE}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -59,9 +63,9 @@ export function landingPage(page: Page) {
             <h1 dir="auto">${title}</h1>
             <p class="message" dir="auto">${message}</p>
           </div>
-          <nav aria-label="Open Pipfold">
+          <nav aria-label="${wayInText.heading}">
             ${ways.map(({ label, href }) => html`<a href="${href}">${label}</a>`)}
-            ${needsInstalling && html`<small>Once it is installed, open this link again.</small>`}
+            ${needsInstalling && html`<small>${wayInText.afterInstalling}</small>`}
           </nav>
         </main>
       </body>

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { HttpHandler } from '../core/http';
 import type { ServerConfig } from '../core/services';
+import { landingText } from '../locales/en';
 import { associationFiles } from './associations';
-import { DEAD_END, HOME, landingFor } from './landing';
+import { landingFor, type Landing } from './landing';
 import { landingPage } from './landingPage';
 import { landingStyle } from './landingStyle';
 import { waysIn } from './waysIn';
@@ -44,13 +45,14 @@ export const serveSite: HttpHandler = async (context, request, response) => {
 
   const [, token] = LINK_PATH.exec(request.path) ?? [];
   const linked = token ? await landingFor(context, token) : null;
-  const landing = linked ?? (request.path === '/' ? HOME : DEAD_END);
+  const landing: Landing =
+    linked ?? (request.path === '/' ? landingText.home : landingText.deadEnd);
   const path = linked ? `/l/${token}` : '/';
   const style = landingStyle(landing.channel?.theme ?? 'berry');
   const ways = waysIn(config, path, request.get('user-agent'));
 
   response
-    .status(landing === DEAD_END ? 404 : 200)
+    .status(landing === landingText.deadEnd ? 404 : 200)
     .set({ ...PAGE_HEADERS, 'Content-Security-Policy': securityPolicy(config, style) })
     .send(landingPage({ ...landing, url: config.linkOrigin + path, ways, style }));
 };

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ServerConfig } from '../core/services';
+import { wayInText } from '../locales/en';
 
 export interface WayIn {
   label: string;
@@ -16,10 +17,10 @@ export function waysIn(
   path: string,
   userAgent = '',
 ): WayIn[] {
-  const appStore = ios && { label: 'Get it on the App Store', href: ios.storeUrl, isStore: true };
-  const play = android && { label: 'Get it on Google Play', href: android.storeUrl, isStore: true };
-  const browser = webAppOrigin && { label: 'Continue in the browser', href: webAppOrigin + path };
-  const app = { label: 'Open the Pipfold app', href: `pipfold:/${path}` };
+  const appStore = ios && { label: wayInText.appStore, href: ios.storeUrl, isStore: true };
+  const play = android && { label: wayInText.play, href: android.storeUrl, isStore: true };
+  const browser = webAppOrigin && { label: wayInText.browser, href: webAppOrigin + path };
+  const app = { label: wayInText.app, href: `pipfold:/${path}` };
 
   if (/Android/.test(userAgent)) return compact([play, browser, app]);
   if (/iPhone|iPad/.test(userAgent)) return compact([appStore, browser, app]);

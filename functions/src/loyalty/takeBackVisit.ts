@@ -5,6 +5,7 @@ import { amend, record } from '../activity/recorder';
 import type { ChannelCall } from '../core/handler';
 import type { Work } from '../core/work';
 import { servedBy } from '../counter/atTill';
+import { ledgerText } from '../locales/en';
 import { updateMember } from '../members/membership';
 
 type Visit = Extract<ActivityEntry, { kind: 'visited' }>;
@@ -33,7 +34,7 @@ async function cancelVisit(work: Work, call: ChannelCall, member: Member, visit:
     record(work, call.channel, servedBy(call, member), {
       kind: 'pointsAdjusted',
       points: spent,
-      reason: 'Already spent when a visit was undone',
+      reason: ledgerText.writtenOff,
     });
   }
   return member.points - visit.points + spent;

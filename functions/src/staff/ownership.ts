@@ -9,6 +9,7 @@ import { lockOwnChannel } from '../core/requireOwn';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { deliver } from '../inbox/deliver';
+import { noticeText } from '../locales/en';
 import { invitesOf } from './invites';
 import { roleRef, staffOf } from './queries';
 
@@ -38,8 +39,7 @@ export const offerOwnership: Handler<'staff.offerOwnership'> = (call, { channelI
         key: offerKey(channelId),
         channel,
         ref: { kind: 'ownershipOffered', id: channelId },
-        title: `${channel.name} can be yours`,
-        body: 'The owner wants to transfer this channel to you. Accept or decline in Profile.',
+        ...noticeText.ownershipOffered(channel.name),
       },
     ]);
   });
