@@ -16,6 +16,9 @@ export function refusalOf(issue: z.core.$ZodIssue | z.core.$ZodRawIssue) {
 
 export const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 
+/** What the input of every operation at a channel starts from. */
+export const atChannel = z.object({ channelId: id });
+
 export const line = (min: number, max: number) => z.string().overwrite(tidyLine).min(min).max(max);
 
 export const paragraphs = (min: number, max: number) =>

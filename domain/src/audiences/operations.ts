@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, line } from '../fields';
+import { atChannel, id, line } from '../fields';
 import { operation } from '../operation';
 import { AUDIENCE_LIMITS, type AudienceSize } from './model';
 import { audienceSchema, memberFilterSchema } from './schema';
@@ -9,12 +9,12 @@ export const audienceNameForm = z.object({ name: line(1, AUDIENCE_LIMITS.nameLen
 export const audienceOperations = {
   resolveAudience: operation(
     'owner',
-    z.object({ channelId: id, audience: audienceSchema }),
+    atChannel.extend({ audience: audienceSchema }),
   ).returning<AudienceSize>(),
   /** Saving under a name that is taken replaces that audience. */
   'audiences.save': operation(
     'owner',
     audienceNameForm.extend({ channelId: id, filter: memberFilterSchema }),
   ),
-  'audiences.delete': operation('owner', z.object({ channelId: id, audienceId: id })),
+  'audiences.delete': operation('owner', atChannel.extend({ audienceId: id })),
 };

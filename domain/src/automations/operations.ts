@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { atChannel } from '../fields';
 import { operation } from '../operation';
 import { automationForm } from './form';
 import { AUTOMATION_KINDS } from './model';
@@ -7,8 +7,7 @@ import { AUTOMATION_KINDS } from './model';
 export const automationOperations = {
   'automations.save': operation(
     'owner',
-    z.object({
-      channelId: id,
+    atChannel.extend({
       kind: z.enum(AUTOMATION_KINDS),
       enabled: z.boolean(),
       form: automationForm,
@@ -18,6 +17,6 @@ export const automationOperations = {
   /** How many members win-back would go to if it were switched on now. */
   'automations.countLapsed': operation(
     'owner',
-    z.object({ channelId: id, inactiveDays: automationForm.shape.inactiveDays }),
+    atChannel.extend({ inactiveDays: automationForm.shape.inactiveDays }),
   ).returning<{ count: number }>(),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { audienceSchema } from '../audiences/schema';
-import { id } from '../fields';
+import { atChannel } from '../fields';
 
 const TITLE_LENGTH = 80;
 
@@ -8,7 +8,7 @@ const TITLE_LENGTH = 80;
 const dayOrNone = z.iso.date().or(z.literal(''));
 
 /** Names a campaign. The app makes the id, so a save that is sent twice makes one draft. */
-export const campaignKey = z.object({ channelId: id, campaignId: z.uuid() });
+export const campaignKey = atChannel.extend({ campaignId: z.uuid() });
 
 /** What every draft has. A draft is bounded, but may be unfinished. */
 export const draftFields = { title: z.string().max(TITLE_LENGTH), audience: audienceSchema };

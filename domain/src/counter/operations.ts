@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { atChannel, id } from '../fields';
 import { adjustmentForm, loyaltyForm } from '../loyalty/forms';
 import type { Standing } from '../loyalty/tiers';
 import { operation } from '../operation';
 import type { Guest, Scanned, Served, ServedOnCard } from './model';
 
-const atChannel = z.object({ channelId: id });
 const forMember = atChannel.extend({ userId: id });
 
 const memberNo = z

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { atChannel, id } from '../fields';
 import { operation } from '../operation';
 
-const ownCoupon = z.object({ channelId: id, couponId: id });
+const ownCoupon = atChannel.extend({ couponId: id });
 
 export const couponOperations = {
   collectCoupon: operation('signedIn', z.object({ couponId: id, pipId: id.nullish() })).returning<{

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, line } from '../fields';
+import { atChannel, line } from '../fields';
 import { operation } from '../operation';
 
 /** What a channel's members would lose with it. */
@@ -12,9 +12,6 @@ export interface ChannelLosses {
 
 export const erasureOperations = {
   'account.delete': operation('signedIn', z.object({})),
-  'channels.countLosses': operation(
-    'owner',
-    z.object({ channelId: id }),
-  ).returning<ChannelLosses>(),
-  'channels.delete': operation('owner', z.object({ channelId: id, name: line(1, 120) })),
+  'channels.countLosses': operation('owner', atChannel).returning<ChannelLosses>(),
+  'channels.delete': operation('owner', atChannel.extend({ name: line(1, 120) })),
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, refusedAs } from '../fields';
+import { atChannel, refusedAs } from '../fields';
 import { operation } from '../operation';
 import { fitsUpload } from './model';
 
@@ -9,7 +9,7 @@ export const imageUrl = z.string().min(1).max(500);
 export const mediaOperations = {
   'media.upload': operation(
     'owner',
-    z.object({ channelId: id, base64: z.string().refine(fitsUpload, refusedAs('imageTooLarge')) }),
+    atChannel.extend({ base64: z.string().refine(fitsUpload, refusedAs('imageTooLarge')) }),
   ).returning<{ url: string }>(),
   /** Removes an image of a channel that the caller owns, unless something still shows it. */
   'media.remove': operation('signedIn', z.object({ url: imageUrl })),

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { audienceSchema } from '../audiences/schema';
-import { id, line, paragraphs } from '../fields';
+import { atChannel, id, line, paragraphs } from '../fields';
 import { operation } from '../operation';
 import { tag, tier } from './fields';
 import { MEMBER_LIMITS, type MemberPage } from './model';
 import { TAG_LIMITS } from './tags';
 
-const atChannel = z.object({ channelId: id });
 const someTags = z.array(tag).max(TAG_LIMITS.perMember).default([]);
 
 export const tagForm = z.object({ tag });

@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { atChannel, id } from '../fields';
 import { operation } from '../operation';
 import type { StaffInvite } from './model';
-
-const atChannel = z.object({ channelId: id });
 
 export const staffOperations = {
   'staff.invite': operation('owner', atChannel).returning<StaffInvite>(),

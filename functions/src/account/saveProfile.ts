@@ -6,6 +6,7 @@ import { eachPage, startJob, type Job } from '../core/jobs';
 import { spend, type RateLimit } from '../core/rateLimit';
 import { transact } from '../core/transact';
 import { updateMember } from '../members/membership';
+import { memberRowsOf } from '../members/queries';
 import { currentRolesOf } from '../staff/queries';
 
 // A new name or month is carried to every channel of the user's.
@@ -16,17 +17,14 @@ export const renameJob: Job<{ userId: string }> = {
   kind: 'rename',
   secondPass: true,
   steps: [
-    eachPage(
-      ({ db }, { userId }) =>
-        db.members.where('userId', '==', userId).where('status', '==', 'active'),
-      (context, page, { userId }) =>
-        transact(context, async (work) => {
-          const displayName = (await work.get(work.db.users.doc(userId)))?.displayName;
-          if (!displayName) return;
-          for (const member of page.map((snapshot) => snapshot.data())) {
-            if (member.displayName !== displayName) updateMember(work, member, { displayName });
-          }
-        }),
+    eachPage(memberRowsOf, (context, page, { userId }) =>
+      transact(context, async (work) => {
+        const displayName = (await work.get(work.db.users.doc(userId)))?.displayName;
+        if (!displayName) return;
+        for (const member of page.map((snapshot) => snapshot.data())) {
+          if (member.displayName !== displayName) updateMember(work, member, { displayName });
+        }
+      }),
     ),
   ],
 };

@@ -3,6 +3,7 @@ import { refuse } from '@pipfold/domain/refusals';
 import { foldText } from '@pipfold/domain/text';
 import type { Handler } from '../core/handler';
 import { randomId } from '../core/random';
+import { requireOwn } from '../core/requireOwn';
 import { transact } from '../core/transact';
 
 export const saveAudience: Handler<'audiences.save'> = (call, { channelId, name, filter }) =>
@@ -16,10 +17,10 @@ export const saveAudience: Handler<'audiences.save'> = (call, { channelId, name,
     work.set(work.db.audiences.doc(id), { id, channelId, name, filter, createdAt });
   });
 
-export const deleteAudience: Handler<'audiences.delete'> = (call, { channelId, audienceId }) =>
+export const deleteAudience: Handler<'audiences.delete'> = (call, { audienceId }) =>
   transact(call, async (work) => {
     const ref = work.db.audiences.doc(audienceId);
     const audience = await work.get(ref);
-    if (audience && audience.channelId !== channelId) refuse('notFound');
+    if (audience) requireOwn(call, audience);
     work.delete(ref);
   });

@@ -3,6 +3,7 @@ import type { Context } from '../core/context';
 import { eachPage, type Job } from '../core/jobs';
 import { transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
+import { memberRowsOf } from '../members/queries';
 
 export const dueRef = ({ db }: Context, channelId: string, userId: string) =>
   db.automationDues.doc(heldId(userId, channelId));
@@ -16,13 +17,10 @@ export function markDue(work: Work, channelId: string, userId: string) {
 export const birthMonthJob: Job<{ userId: string }> = {
   kind: 'birthMonth',
   steps: [
-    eachPage(
-      ({ db }, { userId }) =>
-        db.members.where('userId', '==', userId).where('status', '==', 'active'),
-      (context, page, { userId }) =>
-        transactWithoutLocks(context, (work) => {
-          for (const member of page) markDue(work, member.data().channelId, userId);
-        }),
+    eachPage(memberRowsOf, (context, page, { userId }) =>
+      transactWithoutLocks(context, (work) => {
+        for (const member of page) markDue(work, member.data().channelId, userId);
+      }),
     ),
   ],
 };

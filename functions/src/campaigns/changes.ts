@@ -4,12 +4,13 @@ import { refuse } from '@pipfold/domain/refusals';
 import type { ChannelCall, Handler } from '../core/handler';
 import { startJob } from '../core/jobs';
 import { once } from '../core/once';
+import { requireOwn } from '../core/requireOwn';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { endOfDay } from '../core/zones';
 import { discardSendJob } from './discardSendJob';
 import { asDraft } from './drafts';
-import { readOwn, requireOwn } from './ownCampaign';
+import { readCampaign } from './readCampaign';
 import { rulesOf } from './rulesOf';
 import { catchUp, endCampaign } from './status';
 
@@ -19,7 +20,7 @@ async function change(
   campaignId: string,
   apply: (work: Work, campaign: Campaign) => Promise<void>,
 ) {
-  const stored = await readOwn(call, campaignId);
+  const stored = await readCampaign(call, campaignId);
   if (statusAt(stored, call.now) !== stored.status) await catchUp(call, campaignId);
   await transact(
     call,

@@ -4,11 +4,11 @@ import { refuse } from '@pipfold/domain/refusals';
 import { tidyLine } from '@pipfold/domain/text';
 import type { Instant } from '@pipfold/domain/time';
 import type { ChannelCall, Handler } from '../core/handler';
+import { requireOwn } from '../core/requireOwn';
 import { requireRoom } from '../core/requireRoom';
 import { transact } from '../core/transact';
 import type { Work } from '../core/work';
 import { requireOwnImage } from '../media/requireOwnImage';
-import { requireOwn } from './ownCampaign';
 
 type Written = Pick<Campaign, 'id' | 'channelId' | 'kind' | 'draft'>;
 

@@ -5,17 +5,18 @@ import { endCampaign } from '../campaigns/status';
 import { countOf, readAll } from '../core/database';
 import type { ChannelCall, Handler } from '../core/handler';
 import { startJob } from '../core/jobs';
+import { requireOwn } from '../core/requireOwn';
 import { transact } from '../core/transact';
 import { alignCopiesJob } from './alignCopies';
 import { stockOf } from './stock';
 
 /** An automatic pip's coupon is left out: a count of its copies could give a birthday away. */
-const requireOwn = ({ channel }: ChannelCall, coupon: Coupon | undefined) =>
-  coupon?.channelId === channel.id && !coupon.automation ? coupon : refuse('notFound');
+const requireManaged = (call: ChannelCall, coupon: Coupon | undefined) =>
+  coupon?.automation ? refuse('notFound') : requireOwn(call, coupon);
 
 export const countStock: Handler<'coupons.stock'> = async (call, { couponId }) => {
   const { db, now } = call;
-  const coupon = requireOwn(call, (await db.coupons.doc(couponId).get()).data());
+  const coupon = requireManaged(call, (await db.coupons.doc(couponId).get()).data());
   const unused = db.couponInstances
     .where('couponId', '==', couponId)
     .where('state', '==', 'active');
@@ -32,7 +33,7 @@ export const countStock: Handler<'coupons.stock'> = async (call, { couponId }) =
 export const withdrawCoupon: Handler<'coupons.withdraw'> = (call, { couponId }) =>
   transact(call, async (work) => {
     const ref = work.db.coupons.doc(couponId);
-    const coupon = requireOwn(call, await work.get(ref));
+    const coupon = requireManaged(call, await work.get(ref));
     if (coupon.withdrawn) return;
     if (work.now < coupon.validFrom) refuse('notLive');
     if (work.now >= coupon.validTo) refuse('couponExpired');

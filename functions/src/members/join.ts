@@ -8,16 +8,16 @@ import { requireRoom } from '../core/requireRoom';
 import { transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
 import { enrol } from './membership';
+import { memberRowsOf } from './queries';
 
 /** Enrols `user`, unless their Wallet is full. */
 export async function enrolIfRoom(work: Work, channel: Channel, user: User, cashierId?: string) {
   const existing = await work.get(work.db.members.doc(seatId(channel.id, user.id)));
   if (existing?.status === 'active') return existing;
 
-  const cards = work.db.members.where('userId', '==', user.id).where('status', '==', 'active');
   const [member] = await Promise.all([
     enrol(work, channel, user, cashierId),
-    requireRoom(cards, WALLET_LIMITS.cards, 'walletFull'),
+    requireRoom(memberRowsOf(work, { userId: user.id }), WALLET_LIMITS.cards, 'walletFull'),
   ]);
   return member;
 }

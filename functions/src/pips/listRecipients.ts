@@ -2,7 +2,7 @@ import { heldId, seatId } from '@pipfold/domain/ids';
 import type { ParsedInputOf } from '@pipfold/domain/operations';
 import { compact, pick } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
-import { readOwn } from '../campaigns/ownCampaign';
+import { readCampaign } from '../campaigns/readCampaign';
 import type { ChannelCall, Handler } from '../core/handler';
 import { transactWithoutLocks } from '../core/transact';
 import type { Work } from '../core/work';
@@ -39,7 +39,7 @@ async function lookUp(call: ChannelCall, work: Work, { campaignId, ...request }:
  * automatic pip, which has no campaign, is refused.
  */
 export const listRecipients: Handler<'pips.recipients'> = async (call, request) => {
-  await readOwn(call, request.campaignId);
+  await readCampaign(call, request.campaignId);
   const { members, next } = await transactWithoutLocks(call, async (work) =>
     request.search ? lookUp(call, work, request) : browse(work, request),
   );

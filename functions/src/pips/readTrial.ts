@@ -2,7 +2,7 @@ import { inboxCountOf } from '@pipfold/domain/campaigns/reach';
 import { trialEndOf, type TrialGroup } from '@pipfold/domain/pips/lift';
 import type { Instant } from '@pipfold/domain/time';
 import { partition } from 'es-toolkit';
-import { readOwn } from '../campaigns/ownCampaign';
+import { readCampaign } from '../campaigns/readCampaign';
 import { pagesOf } from '../campaigns/recipients';
 import type { RecipientPage } from '../campaigns/records';
 import { readAll } from '../core/database';
@@ -27,7 +27,7 @@ function groupOf(pages: RecipientPage[], visitors: Set<string | null>): TrialGro
 
 /** Compares the groups as they were drawn, leavers included, so that chance alone tells them apart. */
 export const readTrial: Handler<'pips.trial'> = async (call, { campaignId }) => {
-  const { send, trial: final } = await readOwn(call, campaignId);
+  const { send, trial: final } = await readCampaign(call, campaignId);
   if (final) return final;
   if (!send?.startedAt || !send.reach.heldBack || inboxCountOf(send.reach) === 0) return null;
 
