@@ -31,4 +31,10 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  // The app starts timers that outlive its last screen, as they may on a phone.
+  forceExit: true,
+};
