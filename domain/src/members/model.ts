@@ -1,4 +1,5 @@
 import { brandOf, type Brand, type Channel } from '../channels/model';
+import type { PageCursor } from '../paging';
 import type { Instant } from '../time';
 
 /** Lowest first. */
@@ -61,15 +62,11 @@ export const MEMBER_LIMITS = {
 /** What the member list shows of a member. */
 export type ListedMember = Omit<Member, 'searchKeys' | 'note'>;
 
-/** Where a page of members ended: the last one's sort values and id. */
-export interface MemberCursor {
-  values: number[];
-  id: string;
-}
+export type MemberCursor = PageCursor;
 
 export interface MemberPage {
   members: ListedMember[];
-  next: MemberCursor | null;
+  next: PageCursor | null;
   /** How many match in all. Only the first page of a list without a search has it. */
   count: number | null;
 }

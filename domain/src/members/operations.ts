@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { audienceSchema } from '../audiences/schema';
-import { atChannel, id, line, paragraphs } from '../fields';
+import { atChannel, id, paragraphs } from '../fields';
 import { operation } from '../operation';
-import { tag, tier } from './fields';
+import { after } from '../paging';
+import { search, tag, tier } from './fields';
 import { MEMBER_LIMITS, type MemberPage } from './model';
 import { TAG_LIMITS } from './tags';
 
@@ -18,11 +19,8 @@ export const memberOperations = {
     'team',
     atChannel.extend({
       audience: audienceSchema,
-      search: line(0, MEMBER_LIMITS.searchLength).default(''),
-      after: z
-        .object({ values: z.array(z.number()).max(2), id })
-        .nullable()
-        .default(null),
+      search,
+      after,
     }),
   ).returning<MemberPage>(),
   /** Changes all of these members or none. Any who have left meanwhile are passed over. */

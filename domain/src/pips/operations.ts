@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { campaignKey } from '../campaigns/draft';
 import { id } from '../fields';
-import type { Member, MemberCursor } from '../members/model';
-import { memberOperations } from '../members/operations';
+import { search } from '../members/fields';
+import type { Member } from '../members/model';
 import { operation } from '../operation';
+import { after, type PageCursor } from '../paging';
 import { pipDraft } from './draft';
 import type { Trial } from './lift';
 
 type Recipient = Pick<Member, 'userId' | 'displayName' | 'memberNo' | 'status'>;
-
-const { search, after } = memberOperations['members.list'].input.shape;
 
 export const pipOperations = {
   /** Saves the draft and puts it in the owner's own Inbox. */
@@ -19,7 +18,7 @@ export const pipOperations = {
   'pips.view': operation('signedIn', z.object({ pipId: id })),
   'pips.recipients': operation('owner', campaignKey.extend({ search, after })).returning<{
     recipients: Recipient[];
-    next: MemberCursor | null;
+    next: PageCursor | null;
   }>(),
   /** Null for a pip that is not measured or has not gone out. */
   'pips.trial': operation('owner', campaignKey).returning<Trial | null>(),

@@ -7,7 +7,7 @@ import { startOfDay } from '../core/zones';
 
 export type ChannelZone = Pick<Channel, 'id' | 'timeZone'>;
 
-export type SortField = 'lastVisitAt' | 'lastActiveAt' | 'joinedAt';
+type SortField = 'lastVisitAt' | 'lastActiveAt' | 'joinedAt';
 
 export const criteriaFor = ({ now }: Context, { timeZone }: ChannelZone, audience: Audience) =>
   criteriaOf(audience, now, (day) => startOfDay(day, timeZone));

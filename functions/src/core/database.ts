@@ -1,5 +1,10 @@
 import type { Collections } from '@pipfold/domain/collections';
-import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Query,
+} from 'firebase-admin/firestore';
 import type { MemberCode, SignInCode } from '../account/records';
 import type { AutomationDue } from '../automations/records';
 import type { RecipientPage } from '../campaigns/records';
@@ -38,6 +43,12 @@ export const openDatabase = (firestore: Firestore) =>
 
 export const readAll = async <Doc>(query: Query<Doc>) =>
   (await query.get()).docs.map((snapshot) => snapshot.data());
+
+/** Each document in one round trip, with undefined for one that does not exist. */
+export async function readEach<Doc>(refs: DocumentReference<Doc>[]) {
+  const snapshots = (await refs[0]?.firestore.getAll(...(refs as DocumentReference[]))) ?? [];
+  return snapshots.map((snapshot) => snapshot.data() as Doc | undefined);
+}
 
 /** Billed as one read for each 1,000 matches. */
 export const countOf = async (query: Query<unknown>) => (await query.count().get()).data().count;
