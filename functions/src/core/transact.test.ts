@@ -32,6 +32,12 @@ describe.each([
     expect([await server.read(ref), started]).toEqual([undefined, false]);
   });
 
+  it('replaces the whole of a document that it sets', async () => {
+    await ref.set({ count: 1, leftOver: true });
+    await commit(context, addOne);
+    expect(await server.read(ref)).toEqual({ count: 2 });
+  });
+
   it('repeats the answer to a retry, not the work', async () => {
     const request = (receiptId) => commit(context, once({ userId: 'u', receiptId }, addOne));
     expect([await request('a'), await request('a'), await request('b')]).toEqual([1, 1, 2]);

@@ -1,6 +1,7 @@
 import { refuse } from '@pipfold/domain/refusals';
-import { delay } from 'es-toolkit';
+import { delay, mapValues } from 'es-toolkit';
 import {
+  FieldValue,
   GrpcStatus,
   type DocumentData,
   type DocumentReference,
@@ -47,11 +48,20 @@ function apply(writer: Writer, write: Write) {
   else writer.set(ref, write.data, { merge: write.kind === 'merge' });
 }
 
+/** Only an update takes a precondition, so a replacement is an update that removes the other fields. */
+function asChanges(
+  { kind, data }: { kind: Write['kind']; data: DocumentData },
+  stored: DocumentData,
+) {
+  return kind === 'set' ? { ...mapValues(stored, () => FieldValue.delete()), ...data } : data;
+}
+
 function applyIfUnchanged(batch: WriteBatch, write: Write, read: DocumentSnapshot<unknown>) {
+  const ref = write.ref as DocumentReference;
   const lastUpdateTime = read.updateTime;
   if (!lastUpdateTime) apply(batch, write.kind === 'set' ? { ...write, kind: 'create' } : write);
-  else if (write.kind === 'delete') batch.delete(write.ref, { lastUpdateTime });
-  else batch.update(write.ref as DocumentReference, write.data, { lastUpdateTime });
+  else if (write.kind === 'delete') batch.delete(ref, { lastUpdateTime });
+  else batch.update(ref, asChanges(write, read.data() as DocumentData), { lastUpdateTime });
 }
 
 /** Runs `body` as one commit that holds only if nothing it read has changed. `body` may run again. */
@@ -87,7 +97,8 @@ export async function transactWithoutLocks<Result>(
 
     const batch = firestore.batch();
     for (const write of writes) {
-      const read = write.kind !== 'merge' && seen.get(write.ref.path);
+      const needsGuard = write.kind !== 'merge' && write.kind !== 'create';
+      const read = needsGuard && seen.get(write.ref.path);
       if (read) applyIfUnchanged(batch, write, read);
       else apply(batch, write);
       // A document's second write in a batch would fail the guard that its first one passed.
