@@ -8,10 +8,16 @@ const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 /** "1,234.5", "1.234,5" or "1 234": one separator between thousands, another before decimals. */
 const GROUPED = /^([1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 
+// Not asked of `Intl`: engines disagree, and a stored amount has to mean the same on all of them.
+const NO_DECIMALS = `AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW
+  LAK LBP MGA MMK PKR PYG RWF SOS SYP UGX VND VUV XAF XOF XPF YER`.split(/\s+/);
+const THREE_DECIMALS = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
+
 /** How many decimals a currency has: 2 for dollars, 0 for yen. */
-export const decimalsOf = (currency: string) =>
-  new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
-    .maximumFractionDigits ?? 0;
+export function decimalsOf(currency: string) {
+  if (NO_DECIMALS.includes(currency)) return 0;
+  return THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
 
 /**
  * A typed amount above zero in whole minor units, or what is wrong with it. A comma and a point
