@@ -2,7 +2,8 @@ import type { Book } from '@pipfold/domain/activity/model';
 import { ledgerOf } from '@pipfold/domain/reports/months';
 import { monthOf } from '@pipfold/domain/reports/range';
 import type { Day } from '@pipfold/domain/time';
-import { AggregateField, type Query, type Transaction } from 'firebase-admin/firestore';
+import { sumBy } from 'es-toolkit';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { ChannelCall } from '../core/handler';
 
 /** A call whose reads all see the database as it was at one moment. */
@@ -33,6 +34,6 @@ export async function readLedger(call: SnapshotCall, book: Book, since: Day) {
 /** The members gained in the months that `readLedger` leaves out. */
 export async function membersCarriedOver(call: SnapshotCall, since: Day) {
   const earlier = inBook(call, 'open', call.db.monthTotals.where('month', '<', monthOf(since)));
-  const sum = earlier.aggregate({ members: AggregateField.sum('netJoins') });
-  return (await call.snapshot.get(sum)).data().members;
+  const { docs } = await call.snapshot.get(earlier.select('month', 'netJoins'));
+  return sumBy(docs, (month) => month.get('netJoins') as number);
 }
