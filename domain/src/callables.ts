@@ -34,8 +34,13 @@ export type CallableName = (typeof CALLABLE_OF_AREA)[keyof typeof CALLABLE_OF_AR
 
 export const CALLABLE_NAMES = [...new Set(Object.values(CALLABLE_OF_AREA))];
 
+// `resolveAudience` counts an audience, and at Publish stores its recipients and their number.
+const RESOLVES_AUDIENCE: OperationName[] = ['campaigns.review', 'campaigns.publish'];
+
 export const callableOf = (name: OperationName): CallableName =>
-  CALLABLE_OF_AREA[name.split('.')[0] as AreaOf<OperationName>];
+  RESOLVES_AUDIENCE.includes(name)
+    ? 'resolveAudience'
+    : CALLABLE_OF_AREA[name.split('.')[0] as AreaOf<OperationName>];
 
 /** Travels beside an operation's input. `operation` defaults to the callable's own name. */
 export interface Envelope {

@@ -16,7 +16,7 @@ const LONG_RUNNING = { ...ROOMY, timeoutSeconds: 540 } as const;
 const CALLABLE_OPTIONS: Partial<Record<CallableName, CallableOptions>> = {
   geocodePlace: ROOMY, // holds the place index
   channels: ROOMY, // decodes images
-  campaigns: ROOMY, // freezes audiences
+  resolveAudience: ROOMY, // freezes audiences
   report: ROOMY,
 };
 

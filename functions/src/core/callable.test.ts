@@ -21,6 +21,13 @@ describe('a callable', () => {
     });
   });
 
+  it('publishes in resolveAudience, which has the memory for a whole audience', async () => {
+    const publish = request({ operation: 'campaigns.publish' });
+    await expect(serveCallable('resolveAudience', echo)(publish)).resolves.toMatchObject(
+      publish.data,
+    );
+  });
+
   it.each([
     null,
     'text',
