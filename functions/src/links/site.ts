@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { HttpHandler } from '../core/http';
+import { readOnly } from '../core/http';
 import type { ServerConfig } from '../core/services';
 import { landingText } from '../locales/en';
 import { associationFiles } from './associations';
@@ -30,12 +30,7 @@ const securityPolicy = ({ imagePrefixes }: ServerConfig, style: string) =>
   ].join('; ');
 
 /** The link host: landing pages, and the files that send its links straight to the app. */
-export const serveSite: HttpHandler = async (context, request, response) => {
-  if (request.method !== 'GET' && request.method !== 'HEAD') {
-    response.set('Allow', 'GET, HEAD').sendStatus(405);
-    return;
-  }
-
+export const serveSite = readOnly(async (context, request, response) => {
   const config = context.services.config();
   const association = associationFiles(config).get(request.path);
   if (association) {
@@ -55,4 +50,4 @@ export const serveSite: HttpHandler = async (context, request, response) => {
     .status(landing === landingText.deadEnd ? 404 : 200)
     .set({ ...PAGE_HEADERS, 'Content-Security-Policy': securityPolicy(config, style) })
     .send(landingPage({ ...landing, url: config.linkOrigin + path, ways, style }));
-};
+});

@@ -1,10 +1,11 @@
-import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@pipfold/domain/time';
+import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { draftPip, publishPip } from '../../test/campaigns';
 import { CHANNEL_FORM, createTestServer, refusal } from '../../test/testServer';
 import { readAll } from '../core/database';
+import { IMAGES_PER_CHANNEL } from './uploadImage';
 
 let server, shop;
 beforeEach(async () => {
@@ -155,4 +156,9 @@ describe('an image', () => {
     await remove(shop.owner);
     expect(await storedUrls()).toEqual([]);
   });
+});
+
+it('refuses an upload once the channel has all the images that it may keep', async () => {
+  await server.addCopies('media', IMAGES_PER_CHANNEL, { channelId: shop.channelId });
+  await expect(upload('red')).rejects.toMatchObject(refusal('limitReached'));
 });

@@ -1,13 +1,8 @@
-import type { HttpHandler } from '../core/http';
+import { readOnly } from '../core/http';
 
 const IMAGE_PATH = /^\/([0-9a-f]{64})$/;
 
-export const serveMedia: HttpHandler = async ({ db }, request, response) => {
-  if (request.method !== 'GET' && request.method !== 'HEAD') {
-    response.set('Allow', 'GET, HEAD').sendStatus(405);
-    return;
-  }
-
+export const serveMedia = readOnly(async ({ db }, request, response) => {
   const id = IMAGE_PATH.exec(request.path)?.[1];
   const file = id && (await db.media.doc(id).get()).data();
   if (!file) {
@@ -23,4 +18,4 @@ export const serveMedia: HttpHandler = async ({ db }, request, response) => {
       'X-Content-Type-Options': 'nosniff',
     })
     .send(file.bytes);
-};
+});

@@ -1,21 +1,19 @@
-import { refuse } from '@pipfold/domain/refusals';
 import { DAY, HOUR } from '@pipfold/domain/time';
 import type { Handler } from '../core/handler';
 import { keyedHash } from '../core/keyedHash';
 import { spend, type RateLimit } from '../core/rateLimit';
+import { requireRoom } from '../core/requireRoom';
 import { transactWithoutLocks } from '../core/transact';
 import { reencode } from './reencode';
 
 const UPLOADS: RateLimit = { name: 'uploads', times: 60, per: HOUR };
-const IMAGES_PER_CHANNEL = 2000;
+export const IMAGES_PER_CHANNEL = 2000;
 const TIME_TO_FIND_A_USE = 2 * DAY;
 
 export const uploadImage: Handler<'media.upload'> = async (call, { channelId, base64 }) => {
   const { db, now, services } = call;
   await transactWithoutLocks(call, (work) => spend(work, UPLOADS, channelId));
-  const stored = await db.media.where('channelId', '==', channelId).count().get();
-  if (stored.data().count >= IMAGES_PER_CHANNEL)
-    refuse('limitReached', { limit: IMAGES_PER_CHANNEL });
+  await requireRoom(db.media.where('channelId', '==', channelId), IMAGES_PER_CHANNEL);
 
   // Derived from the content, so a retry lands on the same document.
   const id = keyedHash(call, 'media', channelId, base64);
