@@ -29,7 +29,7 @@ export interface CampaignContent {
   visibility: Visibility;
 }
 
-/** The walk over the recipients that one Publish froze. */
+/** The delivery to the recipients that one Publish stored, and how far it has come. */
 export interface Send {
   id: string;
   pages: number;

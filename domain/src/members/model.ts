@@ -62,8 +62,6 @@ export const MEMBER_LIMITS = {
 /** What the member list shows of a member. */
 export type ListedMember = Omit<Member, 'searchKeys' | 'note'>;
 
-export type MemberCursor = PageCursor;
-
 export interface MemberPage {
   members: ListedMember[];
   next: PageCursor | null;

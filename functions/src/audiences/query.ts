@@ -15,7 +15,7 @@ export const criteriaFor = ({ now }: Context, { timeZone }: ChannelZone, audienc
 export const activeMembers = ({ db }: Context, channelId: string) =>
   db.members.where('channelId', '==', channelId).where('status', '==', 'active');
 
-// The two fields are equal for anyone who has visited, so one of them can carry both bounds.
+// `lastVisitAt` equals `lastActiveAt` for anyone who has visited, so it can serve both filters.
 function recencyFieldOf({ visitedAfter, lastActiveBy }: Criteria) {
   if (visitedAfter !== null) return 'lastVisitAt';
   return lastActiveBy === null ? null : 'lastActiveAt';

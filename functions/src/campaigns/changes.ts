@@ -63,7 +63,7 @@ export const unschedule: Handler<'campaigns.unschedule'> = (call, { campaignId }
     if (send) startJob(work, discardSendJob, { campaignId, sendId: send.id });
     work.set(work.db.campaigns.doc(campaignId), {
       ...asDraft(campaign, work.now),
-      // A send that gave grants stays named, and holds up the next Publish, until they are gone.
+      // If the send gave grants, the draft keeps it until they are deleted. Publish waits for that.
       send: send?.state === 'waiting' ? null : send,
     });
   });

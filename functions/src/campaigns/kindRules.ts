@@ -33,6 +33,6 @@ export interface KindRules<Kind extends CampaignKind> {
   extend?(work: Work, campaign: Campaign<Kind>, endsAt: Instant, timeZone: string): Step;
   /** Undoes `create` for a scheduled campaign that goes back to draft. */
   remove?(work: Work, campaign: Campaign<Kind>): Step;
-  /** Tells a page of recipients once the campaign is live. A kind without it gives quiet grants. */
+  /** Tells a page of recipients when it goes live. Without it they get a grant and no notice. */
   announce?(work: Work, campaign: Campaign<Kind>, userIds: string[]): Promise<Outcome[]>;
 }

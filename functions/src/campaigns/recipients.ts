@@ -17,7 +17,7 @@ export const pageRef = ({ db }: Context, sendId: string, index: number) =>
 export const pagesOf = ({ db }: Context, sendId: string) =>
   db.recipientPages.where('sendId', '==', sendId);
 
-/** Stores one snapshot of the recipients. It has no effect until a campaign names its send. */
+/** Stores the recipients in pages. Nothing is sent until a campaign is saved with the result. */
 export async function freeze(
   context: Context,
   { sendId, channelId }: Pick<RecipientPage, 'sendId' | 'channelId'>,

@@ -57,7 +57,7 @@ const finish: JobStep<Params> = (context, { campaignId, sendId }) =>
 
     work.update(ref, { send: { ...campaign.send, state: 'done' } });
     if (!rulesOf(campaign.kind).announce) return;
-    // A deleted account is taken off its page, so no page has counted it.
+    // Recipients whom no page has counted deleted their accounts before their page was sent.
     const left = (campaign.recipientCount ?? 0) - sumOf(campaign.send.reach, ...REACH_TERMS);
     if (left > 0) addToReach(work, campaignId, { left });
   });

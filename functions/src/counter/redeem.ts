@@ -14,7 +14,10 @@ interface RedeemCode {
 const refsOfCode = ({ db }: ChannelCall, { instanceId, nonce }: RedeemCode) =>
   [db.couponInstances.doc(instanceId), db.redeemTokens.doc(nonce)] as const;
 
-/** What a redeem code stands for, if it can be scanned or redeemed now. The order is deliberate. */
+/**
+ * What a redeem code stands for, if it can be scanned or redeemed now. "Already used" is checked
+ * before "Code expired", so that a rescan gives the same answer however late it comes.
+ */
 export async function checkCode(
   work: Work,
   call: ChannelCall,
@@ -28,7 +31,7 @@ export async function checkCode(
   // Another shop's code looks the same as one that never existed.
   if (stored?.channelId !== call.channel.id) refuse('codeUnknown');
   if (stored.usedAt !== null) refuse('alreadyUsed', { usedAt: stored.usedAt });
-  // So does a private copy, unless its holder is showing it.
+  // "Code expired" for a made-up nonce would tell the shop who holds a birthday coupon.
   if (!token) refuse(stored.sealed ? 'codeUnknown' : 'codeExpired');
 
   const scannedAt = purpose === 'redeem' ? token.scannedAt[call.role.cashierId] : undefined;

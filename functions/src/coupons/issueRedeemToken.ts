@@ -9,7 +9,7 @@ import { spend, type RateLimit } from '../core/rateLimit';
 import { disposedAt } from '../core/records';
 import { transactWithoutLocks } from '../core/transact';
 
-// A screen left open asks for 60.
+// A redeem screen that is left open asks for 60 codes an hour.
 const CODES: RateLimit = { name: 'redeemCodes', times: 300, per: HOUR };
 
 export const issueRedeemToken: Handler<'issueRedeemToken'> = (call, { instanceId }) =>

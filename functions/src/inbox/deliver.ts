@@ -40,7 +40,7 @@ async function handOff({ services }: Work, pushes: Push[]) {
 
 /**
  * Puts each notice in its Inbox and charges the push cap in this commit, then hands the pushes
- * off in the background. The caller's commit must also record that the notices have gone out.
+ * off in the background. To prevent a repeat, the caller must mark them as sent in the same commit.
  */
 export async function deliver(
   work: Work,

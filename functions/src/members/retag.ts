@@ -31,7 +31,7 @@ const whileRetagging =
       if (list && isEqual(list.retagging, retagging)) return step(work, params, list);
     });
 
-// Each page drops out of the query, so the cursor only says that there is more.
+// A retagged member no longer matches the query, so the cursor only says that there is more.
 const retagMembers = whileRetagging(async (work, params) => {
   const members = await work.query(
     work.db.members

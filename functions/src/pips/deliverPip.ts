@@ -22,7 +22,7 @@ async function areMembers({ db, firestore }: Work, channelId: string, userIds: s
 
 /**
  * Delivers `pip` to those of `userIds` who are still members, counts them as reached, and says what
- * became of each. The caller's commit must also record that their turn has been taken.
+ * became of each. To prevent a repeat, the caller must mark them as done in the same commit.
  */
 export async function deliverPip(
   work: Work,

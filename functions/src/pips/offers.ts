@@ -16,7 +16,7 @@ export async function showOnMap(work: Work, pip: Pip) {
   updateChannel(work, channel, { offers: pip.status === 'live' ? [offer, ...others] : others });
 }
 
-/** Bounds that summary, so that it can always be whole. */
+/** The channel's document lists every live public pip, so their number needs a limit. */
 export async function requireRoomOnMap({ db, channel, now }: ChannelCall) {
   const current = db.pips
     .where('channelId', '==', channel.id)

@@ -25,7 +25,7 @@ function groupOf(pages: RecipientPage[], visitors: Set<string | null>): TrialGro
   return { size: userIds.length, visited: userIds.filter((id) => visitors.has(id)).length };
 }
 
-/** Compares the groups as they were drawn, leavers included, so that chance alone tells them apart. */
+/** Compares the groups as they were drawn. Dropping those who have left since would bias them. */
 export const readTrial: Handler<'pips.trial'> = async (call, { campaignId }) => {
   const { send, trial: final } = await readCampaign(call, campaignId);
   if (final) return final;
