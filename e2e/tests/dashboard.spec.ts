@@ -8,11 +8,11 @@ test('a new channel gets first steps in place of zeros', async ({ newShop, open 
   const shop = await newShop();
   await publishCard(shop);
   const office = await open(shop.owner, '/office/dashboard');
-  await expect(office.getByText('1 of 4 steps done')).toBeVisible();
+  await expect(office.getByText('1 of 5 steps done')).toBeVisible();
   await expect(figure(office, 'Redemptions')).toBeHidden();
 
   await shop.addMember();
-  await expect(office.getByText('2 of 4 steps done')).toBeVisible();
+  await expect(office.getByText('2 of 5 steps done')).toBeVisible();
   await expectFigure(office, 'New members', '1');
 });
 
@@ -32,7 +32,7 @@ test("today's figures move live, against last week, and hold through a sweep", a
   await desk.advanceClock(7 * DAY);
 
   const office = await open(shop.owner, '/office/dashboard');
-  await expect(figure(office, 'Stamps')).toHaveText(/^Stamps\s0\s1 last \w+$/, {
+  await expect(figure(office, 'Stamps')).toHaveText(/^Stamps\s0\svs 1 last \w+$/, {
     useInnerText: true,
   });
   await stamp(ana);

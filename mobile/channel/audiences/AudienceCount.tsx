@@ -10,8 +10,7 @@ import { useAudienceSize } from './useAudienceSize';
 
 type Props = { audience: Audience };
 
-function whoIsIn({ count, total, names }: AudienceSize) {
-  if (total === 0) return t('audiences.size.noMembers');
+function whoIsIn({ count, names }: AudienceSize) {
   if (count === 0) return t('audiences.size.nobody');
   const others = count - names.length;
   return listed(
@@ -28,7 +27,9 @@ export function AudienceCount({ audience }: Props) {
     return <Notice tone="warning" message={t('audiences.size.failed')} action={retry} />;
   }
 
-  const share = size?.total ? size.count / size.total : null;
+  if (size?.total === 0) return <Notice tone="neutral" message={t('audiences.size.noMembers')} />;
+
+  const share = size ? size.count / size.total : null;
   const headline = size
     ? t('audiences.size.share', { matching: size.count, count: size.total })
     : t('audiences.size.counting');

@@ -1,9 +1,11 @@
-import { DAY, dayOf } from '@pipfold/domain/time';
+import { DAY } from '@pipfold/domain/time';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { useChannelToday } from '@/channel/useChannelToday';
 import { Button } from '@/components/ui/Button';
 import { Grid } from '@/components/ui/Grid';
+import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useIsWide } from '@/components/ui/useIsWide';
@@ -30,7 +32,7 @@ export function DashboardScreen() {
   const isWide = useIsWide();
   const now = useNow();
   const recent = useRecentActivity();
-  const today = dayOf(now, channel.timeZone);
+  const today = useChannelToday();
 
   const newPip = (
     <Button
@@ -53,6 +55,9 @@ export function DashboardScreen() {
       subtitle={isWide ? `${channel.name} · ${formatDay(today)}` : channel.name}
       actions={isWide && newPip}
     >
+      {channel.status === 'suspended' && (
+        <Notice tone="warning" message={t('channel.settings.suspended')} />
+      )}
       <QueryView
         query={recent}
         skeleton={<ReportSkeleton tiles={4} />}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -12,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { useOffice } from '@/lib/session/useOffice';
 import { newCampaignHref } from '../campaigns/hrefs';
 import { useHasPublished } from './queries';
 
@@ -20,7 +22,9 @@ type Props = { hasMembers: boolean };
 /** A new channel's first steps. It goes away once all are done. */
 export function GettingStarted({ hasMembers }: Props) {
   const { t } = useTranslation();
+  const { logoUrl } = useOffice().channel;
   const steps = [
+    { name: 'logo', icon: ImagePlus, href: '/office/settings/profile', done: logoUrl !== null },
     {
       name: 'stampCard',
       icon: Stamp,
@@ -37,7 +41,8 @@ export function GettingStarted({ hasMembers }: Props) {
     { name: 'pip', icon: Megaphone, href: newCampaignHref('pip'), done: useHasPublished('pips') },
   ] as const;
   const progress = { done: steps.filter(({ done }) => done).length, total: steps.length };
-  if (progress.done === progress.total) return null;
+  // A step that is still loading does not count as open, or the list would flash by on each start.
+  if (steps.every(({ done }) => done !== false)) return null;
 
   return (
     <RowGroup>

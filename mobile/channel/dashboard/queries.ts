@@ -3,6 +3,7 @@ import { ledgerOf } from '@pipfold/domain/reports/months';
 import { monthOf } from '@pipfold/domain/reports/range';
 import type { Day } from '@pipfold/domain/time';
 import { useMemo } from 'react';
+import { failuresOf } from '@/lib/data/failuresOf';
 import { useList } from '@/lib/data/useList';
 import { useOffice } from '@/lib/session/useOffice';
 
@@ -39,8 +40,7 @@ export function useLiveLedger(since: Day) {
       () => months.data && shards.data && ledgerOf(months.data, shards.data),
       [months.data, shards.data],
     ),
-    error: months.error ?? shards.error,
-    refetch: () => Promise.all([months.refetch(), shards.refetch()]),
+    ...failuresOf([months, shards]),
   };
 }
 
@@ -66,6 +66,8 @@ export const useLiveCampaigns = () =>
     LIVE,
   );
 
-/** Whether the channel has published any campaign of a kind. Drafts are not in these collections. */
-export const useHasPublished = (contents: 'pips' | 'coupons' | 'stampCards') =>
-  Boolean(useList(contents, { where: [useOurs()], limit: 1 }).data?.length);
+/** Whether any campaign of a kind was published, once that is known. These collections hold no drafts. */
+export function useHasPublished(contents: 'pips' | 'coupons' | 'stampCards') {
+  const { data } = useList(contents, { where: [useOurs()], limit: 1 });
+  return data && data.length > 0;
+}

@@ -20,7 +20,9 @@ export function ChannelProfileScreen() {
   const save = useOperation('channels.update', {
     onSuccess() {
       toast(t('channel.profile.saved'), { tone: 'success' });
-      leaveUnguarded(() => router.dismissTo('/office/settings'));
+      leaveUnguarded(() =>
+        router.canGoBack() ? router.back() : router.replace('/office/settings'),
+      );
     },
   });
 
