@@ -34,7 +34,7 @@ export interface KindUi<Kind extends CampaignKind> {
   /** The steps before Review. */
   steps(): Step<Kind>[];
   /** Has to survive a half-typed draft. */
-  Preview: ComponentType<{ draft: Drafts[Kind] }>;
+  Preview: ComponentType<{ draft: Drafts[Kind]; publishedId?: string }>;
   /** What to say of a finished draft, beside its audience and dates. */
   facts(draft: Drafts[Kind], channel: Channel): Fact[];
   /** A one-tap way out of a refusal at Review. */

@@ -1,6 +1,7 @@
 import type { Audience } from '@pipfold/domain/audiences/model';
 import { seatId } from '@pipfold/domain/ids';
-import { MEMBER_LIMITS, type MemberCursor, type MemberPage } from '@pipfold/domain/members/model';
+import { MEMBER_LIMITS, type MemberPage } from '@pipfold/domain/members/model';
+import type { PageCursor } from '@pipfold/domain/paging';
 import { SECOND } from '@pipfold/domain/time';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
@@ -36,7 +37,7 @@ export function useMemberList(audience: Audience, search: string) {
   return useInfiniteQuery({
     queryKey: queryKeys.operationPages('members.list', { ...input, retagging }),
     queryFn: ({ pageParam: after }) => callOperation('members.list', { ...input, after }),
-    initialPageParam: null as MemberCursor | null,
+    initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.next,
     select: combine,
     // An owner who is waiting for a first member should see them at once, and looking is cheap.

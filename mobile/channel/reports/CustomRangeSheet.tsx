@@ -1,13 +1,12 @@
 import { customRangeOn } from '@pipfold/domain/reports/operations';
 import { resolveRange, type DayRange, type RangeChoice } from '@pipfold/domain/reports/range';
-import { dayOf } from '@pipfold/domain/time';
 import { useTranslation } from 'react-i18next';
+import { useChannelToday } from '@/channel/useChannelToday';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/lib/data/useNow';
 import { useZodForm } from '@/lib/forms/useZodForm';
 import { useOffice } from '@/lib/session/useOffice';
 
@@ -17,7 +16,7 @@ type Props = { current: RangeChoice; onChoose: (range: DayRange) => void; onClos
 export function CustomRangeSheet({ current, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const { timeZone } = useOffice().channel;
-  const today = dayOf(useNow(), timeZone);
+  const today = useChannelToday();
   const form = useZodForm(
     customRangeOn(today),
     typeof current === 'string' ? resolveRange(current, today) : current,

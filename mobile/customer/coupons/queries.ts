@@ -3,6 +3,7 @@ import { collectRefusal } from '@pipfold/domain/coupons/collecting';
 import { COUPON_LIMITS } from '@pipfold/domain/coupons/model';
 import { heldId } from '@pipfold/domain/ids';
 import { DAY } from '@pipfold/domain/time';
+import { sortBy } from 'es-toolkit';
 import { failuresOf } from '@/lib/data/failuresOf';
 import type { ListSpec } from '@/lib/data/specs';
 import { useDoc, useDocs } from '@/lib/data/useDoc';
@@ -13,8 +14,9 @@ import { useUserId } from '@/lib/session/useUser';
 import { useSeat } from '../wallet/useSeat';
 import { useHeldCoupons } from './useHeldCoupons';
 
-// As many as one `in` filter takes.
-const MOST_ON_OFFER = 30;
+const MOST_ON_OFFER = COUPON_LIMITS.atOnce;
+// With those that sold out or were ended early, which must not crowd out the live ones.
+const MOST_IN_DATE = 200;
 const MOST_COPIES = MOST_ON_OFFER * COUPON_LIMITS.perMember;
 const PAGE_SIZE = 20;
 
@@ -31,7 +33,7 @@ function useOpenTo(visibility: Visibility | null, channelId: string) {
         ['validTo', '>', today],
       ],
       orderBy: ['validTo', 'asc'],
-      limit: MOST_ON_OFFER,
+      limit: MOST_IN_DATE,
     },
   );
 }
@@ -73,10 +75,10 @@ export function useCouponsOnOffer(channelId: string) {
   const forMembers = useOpenTo(isMember ? 'members' : null, channelId);
   const forAnyone = useOpenTo('public', channelId);
   const sources = isMember ? [granted, forMembers, forAnyone] : [forAnyone];
-  const running = sources
+  const inDate = sources
     .flatMap((source) => source.data ?? [])
-    .filter(({ status, soldOut, validTo }) => (status === 'live' || soldOut) && now < validTo)
-    .slice(0, MOST_ON_OFFER);
+    .filter(({ status, soldOut, validTo }) => (status === 'live' || soldOut) && now < validTo);
+  const running = sortBy(inDate, ['soldOut']).slice(0, MOST_ON_OFFER);
   const copies = useCopiesOf(running.map((coupon) => coupon.id));
 
   const offers = running.flatMap((coupon) => {

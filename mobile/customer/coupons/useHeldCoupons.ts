@@ -1,10 +1,9 @@
 import { copyStateAt } from '@pipfold/domain/coupons/copies';
+import { WALLET_LIMITS } from '@pipfold/domain/wallet/model';
 import { useMemo } from 'react';
 import { useList } from '@/lib/data/useList';
 import { useNow } from '@/lib/data/useNow';
 import { useUserId } from '@/lib/session/useUser';
-
-const MOST_HELD = 500;
 
 /** The user's unused, unexpired coupons at every channel, the soonest to expire first. */
 export function useHeldCoupons() {
@@ -17,7 +16,7 @@ export function useHeldCoupons() {
         ['state', '==', 'active'],
       ],
       orderBy: ['validTo', 'asc'],
-      limit: MOST_HELD,
+      limit: WALLET_LIMITS.coupons,
     },
     { live: true, offline: true },
   );

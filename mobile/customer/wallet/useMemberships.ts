@@ -1,8 +1,6 @@
+import { WALLET_LIMITS } from '@pipfold/domain/wallet/model';
 import { useList } from '@/lib/data/useList';
 import { useUserId } from '@/lib/session/useUser';
-
-// The Wallet is read whole, not in pages, because search and offline use need every card.
-const MOST_CARDS = 500;
 
 /** The channels that the user is a member of now. */
 export const useMemberships = () =>
@@ -13,7 +11,7 @@ export const useMemberships = () =>
         ['userId', '==', useUserId()],
         ['status', '==', 'active'],
       ],
-      limit: MOST_CARDS,
+      limit: WALLET_LIMITS.cards,
     },
     { live: true, offline: true },
   );

@@ -4,13 +4,13 @@ import { CouponTicket } from '@/components/CouponTicket';
 import { Text } from '@/components/ui/Text';
 import { useOffice } from '@/lib/session/useOffice';
 
-type Props = { typed: TypedWording; note?: string };
+type Props = { typed: TypedWording; note?: string; currency?: string };
 
 /** The ticket that customers would see, drawn from wording that may be half typed. */
-export function TypedTicket({ typed, note }: Props) {
+export function TypedTicket({ typed, note, currency }: Props) {
   const { t } = useTranslation();
   const { channel } = useOffice();
-  const offer = readOffer(typed, channel.currency);
+  const offer = readOffer(typed, currency ?? channel.currency);
   const coupon = {
     title: typed.title.trim() || t('coupons.editor.untitled'),
     offer: typeof offer === 'string' ? null : offer,

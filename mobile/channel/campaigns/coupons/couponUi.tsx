@@ -1,23 +1,16 @@
 import { blankCoupon, finishedCoupon } from '@pipfold/domain/coupons/draft';
-import { day } from '@pipfold/domain/fields';
 import { t } from 'i18next';
 import Layers from 'lucide-react-native/icons/layers';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { formatDay } from '@/lib/format/dates';
 import { formatNumber } from '@/lib/format/numbers';
 import type { KindUi } from '../kindUi';
 import { AnnounceCoupon } from './AnnounceCoupon';
 import { AudienceStep } from './AudienceStep';
+import { CouponPreview } from './CouponPreview';
 import { CouponStock } from './CouponStock';
 import { LimitsStep } from './LimitsStep';
 import { OfferStep } from './OfferStep';
-import { TypedTicket } from './TypedTicket';
 import { WithdrawCoupon } from './WithdrawCoupon';
-
-const untilText = (endDay: string) =>
-  day.safeParse(endDay).success
-    ? t('coupons.ticket.until', { date: formatDay(endDay) })
-    : undefined;
 
 export const couponUi: KindUi<'coupon'> = {
   kind: 'coupon',
@@ -36,7 +29,7 @@ export const couponUi: KindUi<'coupon'> = {
     },
     { title: t('coupons.editor.steps.audience'), fields: ['audience'], Fields: AudienceStep },
   ],
-  Preview: ({ draft }) => <TypedTicket typed={draft} note={untilText(draft.endDay)} />,
+  Preview: CouponPreview,
   facts: ({ totalQty, perMemberLimit }) => [
     {
       icon: Layers,

@@ -45,7 +45,7 @@ export function CampaignOverview<Kind extends CampaignKind>({ campaign }: Props<
     ...ui.facts(draft, channel),
   ];
 
-  const preview = <ui.Preview draft={draft} />;
+  const preview = <ui.Preview draft={draft} publishedId={campaign.id} />;
   const results = (
     <>
       <CampaignActions campaign={campaign} />

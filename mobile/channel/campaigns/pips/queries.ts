@@ -1,12 +1,11 @@
-import type { MemberCursor } from '@pipfold/domain/members/model';
+import { COUPON_LIMITS } from '@pipfold/domain/coupons/model';
+import type { PageCursor } from '@pipfold/domain/paging';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { callOperation } from '@/lib/api/callOperation';
 import { queryKeys } from '@/lib/data/queryKeys';
 import { useDoc } from '@/lib/data/useDoc';
 import { useList } from '@/lib/data/useList';
 import { useOffice } from '@/lib/session/useOffice';
-
-const MOST_COUPONS_OFFERED = 100;
 
 export const useCoupon = (couponId: string) => useDoc('coupons', couponId);
 
@@ -21,7 +20,7 @@ export const useAttachableCoupons = () =>
         ['status', 'in', ['live', 'scheduled']],
       ],
       orderBy: ['updatedAt', 'desc'],
-      limit: MOST_COUPONS_OFFERED,
+      limit: COUPON_LIMITS.atOnce,
     },
     { live: true },
   );
@@ -31,7 +30,7 @@ export function useRecipients(campaignId: string, search: string) {
   return useInfiniteQuery({
     queryKey: queryKeys.operationPages('pips.recipients', request),
     queryFn: ({ pageParam: after }) => callOperation('pips.recipients', { ...request, after }),
-    initialPageParam: null as MemberCursor | null,
+    initialPageParam: null as PageCursor | null,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ recipients }) => recipients),
   });

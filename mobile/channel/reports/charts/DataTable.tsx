@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import { sum } from 'es-toolkit';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/useTextScale';
 import { cellText } from '../describe/cells';
 import type { Block } from '../describe/description';
 import { widthOfLongest } from './plot';
@@ -17,7 +18,7 @@ type Props = { block: Block };
 /** A block's exact figures. Where the columns would not fit, each row lists them under its name. */
 export function DataTable({ block: { title, subject, columns, rows } }: Props) {
   const { width, onLayout } = useSize();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const widths = columns.map(({ label }, column) => {
     const texts = [label, ...rows.map(({ cells }) => cellText(cells[column]))];
     return (

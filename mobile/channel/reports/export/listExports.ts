@@ -1,6 +1,6 @@
 import type { Audience } from '@pipfold/domain/audiences/model';
 import type { Channel } from '@pipfold/domain/channels/model';
-import type { ExportCursor, ExportPage } from '@pipfold/domain/reports/model';
+import type { ExportPage } from '@pipfold/domain/reports/model';
 import type { DayRange } from '@pipfold/domain/reports/range';
 import type { LogFilter } from '@/channel/activity/logFilter';
 import { callOperation } from '@/lib/api/callOperation';
@@ -10,7 +10,7 @@ import type { ExportJob } from './useExport';
 
 const paged =
   <Row>(
-    readPage: (after: ExportCursor | null) => Promise<ExportPage<Row>>,
+    readPage: (after: ExportPage<Row>['next']) => Promise<ExportPage<Row>>,
     save: (rows: Row[]) => Promise<void>,
   ): ExportJob =>
   async ({ onProgress, signal }) => {
