@@ -1,7 +1,9 @@
 import type { Campaign } from '@pipfold/domain/campaigns/model';
 import type { RangeChoice } from '@pipfold/domain/reports/range';
+import { MINUTE } from '@pipfold/domain/time';
 import { useMemo } from 'react';
 import { useOperationQuery } from '@/lib/api/useOperationQuery';
+import { failuresOf } from '@/lib/data/failuresOf';
 import { useOffice } from '@/lib/session/useOffice';
 
 // A report takes a few dozen reads, so it is made afresh whenever its screen is shown.
@@ -21,8 +23,7 @@ export function useReport(range: RangeChoice) {
       () => figures.data && mix.data && { ...figures.data, mix: mix.data },
       [figures.data, mix.data],
     ),
-    error: figures.error ?? mix.error,
-    refetch: () => Promise.all([figures.refetch(), mix.refetch()]),
+    ...failuresOf([figures, mix]),
     /** `data` is still that of the range before. */
     isChanging: figures.isPlaceholderData,
   };
@@ -35,5 +36,12 @@ export const useTeamReport = (range: RangeChoice) =>
     { ...CURRENT, keepPrevious: true },
   );
 
-export const useCampaignReport = ({ channelId, id }: Campaign) =>
-  useOperationQuery('reports.campaign', { channelId, campaignId: id }, CURRENT);
+/** How often a running campaign's figures are read again while its page is in view. */
+export const RESULTS_REFRESH = MINUTE;
+
+export const useCampaignReport = ({ channelId, id, status }: Campaign) =>
+  useOperationQuery(
+    'reports.campaign',
+    { channelId, campaignId: id },
+    { ...CURRENT, refetchInterval: status === 'live' && RESULTS_REFRESH },
+  );

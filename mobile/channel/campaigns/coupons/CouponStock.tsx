@@ -3,6 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RESULTS_REFRESH } from '@/channel/reports/queries';
 import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -21,7 +22,7 @@ export function CouponStock({ campaign }: Props) {
   const stock = useOperationQuery(
     'coupons.stock',
     coupon?.withdrawn === false ? { channelId: coupon.channelId, couponId: coupon.id } : null,
-    { staleTime: 0 },
+    { staleTime: 0, refetchInterval: RESULTS_REFRESH },
   );
 
   const { refetch } = stock;
