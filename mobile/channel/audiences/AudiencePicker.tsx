@@ -9,6 +9,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Panel } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/useTextScale';
 import { AudienceCount } from './AudienceCount';
 import { AudienceFilters } from './AudienceFilters';
 import { AudienceShortcuts } from './AudienceShortcuts';
@@ -26,6 +27,7 @@ type Props = {
 /** A form field that says who a campaign is for and how many that is, with a sheet to change it. */
 export function AudiencePicker({ value, onChange, label, hint, error }: Props) {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   const [edited, setEdited] = useState<Audience | null>(null);
   const chosen = edited ?? value;
 
@@ -39,7 +41,7 @@ export function AudiencePicker({ value, onChange, label, hint, error }: Props) {
       <Panel>
         <View className="flex-row flex-wrap items-center gap-3">
           <IconDisc icon={Users} />
-          <Text variant="label" className="min-w-24 flex-1">
+          <Text variant="label" className="flex-1" style={{ minWidth: 96 * textScale }}>
             {describeAudience(value)}
           </Text>
           <Button

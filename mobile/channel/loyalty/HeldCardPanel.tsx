@@ -7,6 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Pop } from '@/components/ui/Pop';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/useTextScale';
 import { useOffice } from '@/lib/session/useOffice';
 
 type Props = {
@@ -19,13 +20,14 @@ type Props = {
 /** How far a member is with one card, as the channel sees it. */
 export function HeldCardPanel({ card, compact, children }: Props) {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   const { theme } = useOffice().channel;
   const { title, reward, icon, stamps, stampsRequired } = card;
 
   return (
     <Panel role="group" aria-label={title}>
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className="grow basis-32">
+        <View className="shrink grow" style={{ flexBasis: 128 * textScale }}>
           <Text variant="heading">{title}</Text>
           <Text variant="small" tone="muted">
             {reward}

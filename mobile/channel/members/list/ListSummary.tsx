@@ -10,6 +10,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/components/ui/useIsWide';
+import { useTextScale } from '@/components/ui/useTextScale';
 import { useOffice } from '@/lib/session/useOffice';
 import { describeAudience } from '../../audiences/describeAudience';
 import { newCampaignHref } from '../../campaigns/hrefs';
@@ -31,6 +32,7 @@ function countText({ data, hasNextPage }: MemberListQuery) {
 export function ListSummary({ audience, list, selection }: Props) {
   const { isOwner } = useOffice();
   const isWide = useIsWide();
+  const textScale = useTextScale();
   const members = list.data?.members ?? [];
   // Neither a pip nor an export can be narrowed by name, so a search offers neither.
   const isWholeAudience = Boolean(list.data?.count);
@@ -60,7 +62,7 @@ export function ListSummary({ audience, list, selection }: Props) {
   return (
     <>
       <View className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View aria-live="polite" className="min-w-28 flex-1">
+        <View aria-live="polite" className="flex-1" style={{ minWidth: 112 * textScale }}>
           <Text variant="heading">{countText(list)}</Text>
           {isWide && sentence}
         </View>
