@@ -7,6 +7,10 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // The browser's QR decoder ships with the app instead of coming from a CDN.
   config.resolver.assetExts.push('wasm');
+  // A module runs when it is first used, so start-up pays only for what the Wallet draws.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
 
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),

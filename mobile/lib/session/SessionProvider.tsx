@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { createQueryClient } from '../data/queryClient';
@@ -17,9 +17,12 @@ function adoptUser(userId: string | null) {
   if (previous) void wipeAccountCache(previous);
 }
 
-function useFirebaseSession() {
+/** Follows Firebase's sign-in, once the saved Wallet has been drawn without it. */
+function FirebaseSession() {
   const online = useOnline();
+  const isRestoring = useIsRestoring();
   useEffect(() => {
+    if (isRestoring) return;
     // A browser that is offline cannot fetch Firebase's code. This runs again when it reconnects.
     const watching = loadBackend().then(
       (backend) => backend.watchUserId(adoptUser),
@@ -31,7 +34,8 @@ function useFirebaseSession() {
       stopSyncing();
       void watching.then((stop) => stop?.());
     };
-  }, [online]);
+  }, [online, isRestoring]);
+  return null;
 }
 
 function AccountScope({ userId, children }: Props & { userId: string | null }) {
@@ -41,6 +45,7 @@ function AccountScope({ userId, children }: Props & { userId: string | null }) {
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+      <FirebaseSession />
       {children}
     </PersistQueryClientProvider>
   );
@@ -49,7 +54,6 @@ function AccountScope({ userId, children }: Props & { userId: string | null }) {
 /** Gives each account a cache of its own, and starts everything below afresh when the account changes. */
 export function SessionProvider({ children }: Props) {
   const userId = useSession((session) => session.userId);
-  useFirebaseSession();
   return (
     <AccountScope key={userId} userId={userId}>
       {children}
