@@ -1,9 +1,13 @@
 import { mapKeys, mapValues } from 'es-toolkit';
 import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
 import { fixedColors, fonts, palettes, radii, type Palette } from './lib/theme/tokens';
 
 const toVariables = (palette: Palette) => mapKeys(palette, (_, name) => `--color-${name}`);
+
+const toPixels = (length: string) =>
+  length.endsWith('rem') ? `${parseFloat(length) * 16}px` : length;
 
 export default {
   content: [`${__dirname}/{account,app,channel,components,customer,lib,shell}/**/*.{ts,tsx}`],
@@ -19,6 +23,8 @@ export default {
       ...fixedColors,
       transparent: 'transparent',
     },
+    // In rem, a browser's larger text would widen the gaps too and leave words no room.
+    spacing: mapValues(defaultTheme.spacing, toPixels),
     extend: {
       fontFamily: mapValues(fonts, (family) => [family, 'system-ui', 'sans-serif']),
       borderRadius: mapValues(radii, (radius) => `${radius}px`),

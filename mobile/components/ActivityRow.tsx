@@ -20,6 +20,7 @@ import { activitySentence, pointsOf } from './activitySentence';
 import { Badge } from './ui/Badge';
 import { IconDisc } from './ui/IconDisc';
 import { Text } from './ui/Text';
+import { useTextScale } from './ui/useTextScale';
 import type { Tone } from './ui/tones';
 
 const LOOKS: Record<ActivityEntry['kind'], { icon: LucideIcon; tone: Tone }> = {
@@ -35,6 +36,8 @@ const LOOKS: Record<ActivityEntry['kind'], { icon: LucideIcon; tone: Tone }> = {
   undone: { icon: Undo2, tone: 'neutral' },
 };
 
+// Where the sentence would have less room than this, the points go below it.
+const SENTENCE_ROOM = 88;
 const ROW = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
 
 type Props = {
@@ -63,6 +66,7 @@ export function ActivityRow({
   onPress,
 }: Props) {
   const { t } = useTranslation();
+  const flexBasis = SENTENCE_ROOM * useTextScale();
   const points = pointsOf(entry);
   const time = now
     ? formatRelative(Math.min(entry.at, now), now)
@@ -77,11 +81,12 @@ export function ActivityRow({
             {member}
           </Text>
         ) : null}
-        <View className={clsx('flex-row items-center gap-2', inColumns && 'flex-1')}>
+        <View className={clsx('flex-row items-center gap-x-2', inColumns ? 'flex-1' : 'flex-wrap')}>
           <Text
             variant={member ? 'small' : 'label'}
             tone={entry.undone ? 'muted' : 'ink'}
-            className={clsx(inColumns ? 'shrink' : 'flex-1', entry.undone && 'line-through')}
+            className={clsx('shrink', entry.undone && 'line-through')}
+            style={!inColumns && { flexGrow: 1, flexBasis }}
           >
             {activitySentence(entry)}
           </Text>

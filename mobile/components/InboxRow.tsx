@@ -1,6 +1,5 @@
 import type { InboxItem } from '@pipfold/domain/inbox/model';
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,6 +12,7 @@ import { Pressable, View } from 'react-native';
 import { useNow } from '@/lib/data/useNow';
 import { formatRelative } from '@/lib/format/dates';
 import { ChannelLogo } from './ChannelLogo';
+import { Picture } from './Picture';
 import { Badge } from './ui/Badge';
 import { IconDisc } from './ui/IconDisc';
 import { Text } from './ui/Text';
@@ -31,7 +31,7 @@ const MARKS: Record<InboxItem['kind'], { icon: LucideIcon; tone: Tone } | null> 
 
 const ROW = 'flex-row items-start gap-3 p-4';
 // As tall as the two lines beside it, so that a row keeps its height when the picture arrives.
-const THUMBNAIL = { width: 64, height: 40, borderRadius: 8 };
+const THUMBNAIL = 'h-10 w-16 rounded-lg';
 
 type Props = {
   item: Pick<InboxItem, 'channel' | 'kind' | 'title' | 'body' | 'sentAt' | 'readAt'>;
@@ -91,9 +91,7 @@ export function InboxRow({ item, imageUrl, outcome, onPress }: Props) {
             {item.body}
           </Text>
           {imageUrl ? (
-            <View className={clsx(outcome && 'opacity-50')}>
-              <Image source={imageUrl} recyclingKey={imageUrl} alt="" style={THUMBNAIL} />
-            </View>
+            <Picture url={imageUrl} className={clsx(THUMBNAIL, outcome && 'opacity-50')} />
           ) : null}
         </View>
         {outcome && (

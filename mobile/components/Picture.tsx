@@ -8,7 +8,12 @@ type Props = { url: string; className: string };
 export function Picture({ url, className }: Props) {
   return (
     <View aria-hidden className={clsx('overflow-hidden bg-sunken', className)}>
-      <Image source={url} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />
+      <Image
+        source={url}
+        recyclingKey={url}
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

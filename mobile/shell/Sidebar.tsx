@@ -32,7 +32,7 @@ export function Sidebar() {
       role="navigation"
       aria-label={t('common.nav.label')}
       edges={['top', 'bottom', 'left']}
-      className="w-64 max-w-[30%] border-e border-line bg-surface"
+      className="w-[16rem] max-w-[30%] border-e border-line bg-surface"
     >
       <ScrollView contentContainerClassName="grow gap-5 px-3 pb-3 pt-8">
         <View className="px-3">

@@ -15,6 +15,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/useTextScale';
 import { NotificationsRow } from '@/customer/inbox/NotificationsRow';
 import { useUser } from '@/lib/session/useUser';
 import { DownloadDataRow } from './DownloadDataRow';
@@ -23,9 +24,11 @@ import { SignOutRow } from './SignOutRow';
 
 function Identity({ user }: { user: User }) {
   const { t } = useTranslation();
+  // The initial gives up its room to a name in large text.
+  const hasRoom = useTextScale() < 1.5;
   return (
     <Panel className="flex-row items-center">
-      <Avatar name={user.displayName} size={56} />
+      {hasRoom && <Avatar name={user.displayName} size={56} />}
       <View className="flex-1">
         <Text variant="title" numberOfLines={2}>
           {user.displayName}

@@ -1,5 +1,6 @@
 import { Children, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useTextScale } from './useTextScale';
 
 type Props = {
   minItemWidth: number;
@@ -17,9 +18,9 @@ export function Grid({
   children,
   className,
 }: Props) {
-  const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width);
-  const fitting = Math.floor((width + gap) / (minItemWidth * window.fontScale + gap));
+  const textScale = useTextScale();
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const fitting = Math.floor((width + gap) / (minItemWidth * textScale + gap));
   const columns = Math.max(1, Math.min(fitting, maxColumns));
 
   return (

@@ -8,6 +8,9 @@ import { BareInput } from './BareInput';
 import { Field, type InputProps } from './Field';
 import { IconButton } from './IconButton';
 import { INPUT_TEXT, inputBox } from './inputStyles';
+import { useTextScale } from './useTextScale';
+
+const NUMBER_WIDTH = 80;
 
 type Props = InputProps<number> & { min: number; max: number; step?: number };
 
@@ -24,6 +27,7 @@ export function Stepper({
   className,
 }: Props) {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   // On the way to "12" the text is "1", which may be out of range, so it is kept apart.
   const [typed, setTyped] = useState<string | null>(null);
   const change = (next: number) => onChange(Math.min(max, Math.max(min, next)));
@@ -66,8 +70,8 @@ export function Stepper({
           onChangeText={type}
           onFocus={() => setTyped(String(value))}
           onBlur={() => setTyped(null)}
-          className={clsx(INPUT_TEXT, 'w-20 py-3')}
-          style={{ textAlign: 'center' }}
+          className={clsx(INPUT_TEXT, 'py-3')}
+          style={{ width: NUMBER_WIDTH * textScale, textAlign: 'center' }}
         />
         <IconButton
           icon={Plus}

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { LARGEST_TEXT_SCALE } from '@/lib/theme/tokens';
 
 const VARIANTS = {
   hero: { size: 'text-[2.5rem] leading-[3rem] tracking-[-0.8px]', weight: 'semibold' },
@@ -39,7 +40,7 @@ export function Text({ variant = 'body', tone = 'ink', weight, className, ...pro
   const style = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       className={clsx(style.size, WEIGHTS[weight ?? style.weight], TEXT_TONES[tone], className)}
       {...props}
     />

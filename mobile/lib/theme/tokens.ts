@@ -29,5 +29,8 @@ export const shadows = {
   floating: { boxShadow: '0 8px 28px #1B141A33' },
 };
 
+/** Text follows the phone's setting up to this many times its usual size. */
+export const LARGEST_TEXT_SCALE = 2;
+
 /** The window width from which the channel side is a back office. */
 export const WIDE_FROM = 900;

@@ -6,7 +6,7 @@ import { chartColors, palettes } from './tokens';
 
 const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
 
-/** In a browser `useColorScheme` subscribes anew on each render, and can miss a change. */
+/** One listener serves the whole app, where `useColorScheme` would add one for each icon. */
 export const useScheme = create<keyof typeof palettes>((set) => {
   Appearance.addChangeListener(() => set(systemScheme()));
   return systemScheme();
