@@ -16,12 +16,13 @@ export const formatPercent = (ratio: number | null) =>
 
 /** A whole amount drops its decimals, as a shop's sign would: "$5", but "$5.50". */
 export function formatMoney(minorUnits: number, currency: string) {
-  const amount = minorUnits / 10 ** decimalsOf(currency);
-  const minimumFractionDigits = Number.isInteger(amount) ? 0 : undefined;
+  const decimals = decimalsOf(currency);
+  const amount = minorUnits / 10 ** decimals;
   return amount.toLocaleString(deviceLocale, {
     style: 'currency',
     currency,
-    minimumFractionDigits,
+    minimumFractionDigits: Number.isInteger(amount) ? 0 : decimals,
+    maximumFractionDigits: decimals,
   });
 }
 
