@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { clsx } from 'clsx';
 import dayjs from 'dayjs';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -44,21 +44,27 @@ export function MomentPicker({ mode, label, value, onChange, error, min, max }: 
   const [open, setOpen] = useState(false);
   const [draft, setDraft] = useState(() => new Date());
 
-  const begin = () => {
-    const start = value || min;
-    setDraft(start ? toDate(start) : new Date());
-    setOpen(true);
+  const picker = {
+    mode,
+    minimumDate: min ? toDate(min) : undefined,
+    maximumDate: max ? toDate(max) : undefined,
   };
   const close = () => setOpen(false);
   const accept = (picked: Date) => {
     close();
     onChange(dayjs(picked).format(pattern));
   };
-  const picker = {
-    mode,
-    value: draft,
-    minimumDate: min ? toDate(min) : undefined,
-    maximumDate: max ? toDate(max) : undefined,
+  const begin = () => {
+    // A picker shows the earliest day in place of one that has passed, without reporting it.
+    const first = min && value < min ? min : value || max;
+    const start = first ? toDate(first) : new Date();
+    if (Platform.OS === 'android') {
+      // As a component, the dialog would jump back to its first value on each render.
+      DateTimePickerAndroid.open({ ...picker, value: start, onValueChange: (_, at) => accept(at) });
+    } else {
+      setDraft(start);
+      setOpen(true);
+    }
   };
   const shown = value && show(value);
 
@@ -77,15 +83,7 @@ export function MomentPicker({ mode, label, value, onChange, error, min, max }: 
         <Text className="flex-1">{shown}</Text>
         <Icon icon={icon} size={18} tone="muted" />
       </Pressable>
-      {Platform.OS === 'android' ? (
-        open && (
-          <DateTimePicker
-            {...picker}
-            onValueChange={(_, picked) => accept(picked)}
-            onDismiss={close}
-          />
-        )
-      ) : (
+      {Platform.OS === 'ios' && (
         <Sheet
           open={open}
           onClose={close}
@@ -96,6 +94,7 @@ export function MomentPicker({ mode, label, value, onChange, error, min, max }: 
         >
           <DateTimePicker
             {...picker}
+            value={draft}
             display={mode === 'date' ? 'inline' : 'spinner'}
             accentColor={colors.accent}
             onValueChange={(_, picked) => setDraft(picked)}
