@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/lib/platform/useAnnouncement';
 import { Text } from './Text';
 
 /** What every input takes, so that one form binding fits them all. */
@@ -21,6 +22,7 @@ type Props = Omit<InputProps<unknown>, 'value' | 'onChange'> & {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, error, aside, children, className }: Props) {
+  useAnnouncement(error);
   return (
     <View className={clsx('gap-1.5', className)}>
       <View className="flex-row items-end justify-between gap-3">

@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '@/lib/platform/useAnnouncement';
 import type { Action } from './action';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -20,9 +21,12 @@ type Props = { tone?: Tone; title?: string; message: string; icon?: LucideIcon; 
 /** A message that stays in the page. Screen readers announce warnings and failures. */
 export function Notice({ tone = 'info', title, message, icon, action }: Props) {
   const { ink, tint } = TONES[tone];
+  const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isAlert ? message : undefined);
+
   return (
     <View
-      role={tone === 'danger' || tone === 'warning' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       className={clsx('flex-row gap-3 rounded-panel p-4', tint)}
     >
