@@ -27,6 +27,11 @@ export default {
     package: APP_ID,
     // The offline Wallet holds the member code, which must not travel in a backup.
     allowBackup: false,
+    // Expo's template and expo-brightness ask for these, and the app uses neither.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
