@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOnline } from '@/lib/data/useOnline';
 import { Button } from './Button';
 import { QueryView, type QueryLike } from './QueryView';
 
@@ -39,6 +40,7 @@ export function PagedList<T>({
   itemType,
 }: Props<T>) {
   const { t } = useTranslation();
+  const online = useOnline();
   const items = query.data ?? [];
   const [refreshing, setRefreshing] = useState(false);
   const refresh = async () => {
@@ -89,7 +91,8 @@ export function PagedList<T>({
       // After a failure the button asks again, so that scrolling does not retry without end.
       onEndReached={query.error ? undefined : loadMore}
       onEndReachedThreshold={0.5}
-      refreshing={refreshing}
+      // Offline a refresh waits for the network, however long that takes.
+      refreshing={refreshing && online}
       onRefresh={refresh}
       // New rows arrive at the top, where they should be seen.
       maintainVisibleContentPosition={{ disabled: true }}

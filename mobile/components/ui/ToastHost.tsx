@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '@/lib/theme/tokens';
 import { Button } from './Button';
@@ -14,13 +14,22 @@ const GLANCE_MS = 4000;
 const DECISION_MS = 8000;
 const ABOVE_BARS = 84;
 
-// Taps reach the screen below unless the toast has a button of its own.
 const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 16,
+    right: 16,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  // Taps reach the screen below unless the toast has a button of its own.
   passive: { pointerEvents: 'none' },
   active: { pointerEvents: 'box-none' },
 });
 
-/** Draws the current toast, clear of tab bars and pinned footers. */
+/** Draws the current toast, clear of tab bars, pinned footers and the keyboard. */
 export function ToastHost() {
   const { current } = useToast();
   const insets = useSafeAreaInsets();
@@ -34,10 +43,10 @@ export function ToastHost() {
   }, [current, action, failed]);
 
   return (
-    <View
+    <KeyboardAvoidingView
       role="status"
-      className="absolute inset-x-4 items-center"
-      style={[action ? styles.active : styles.passive, { bottom: insets.bottom + ABOVE_BARS }]}
+      behavior="padding"
+      style={[styles.layer, action ? styles.active : styles.passive]}
     >
       {current && (
         <View
@@ -45,7 +54,7 @@ export function ToastHost() {
             'min-h-12 max-w-full flex-row items-center gap-2.5 rounded-panel border border-line bg-surface ps-4 web:motion-safe:animate-rise',
             action ? 'pe-1' : 'pe-4',
           )}
-          style={shadows.floating}
+          style={[shadows.floating, { marginBottom: insets.bottom + ABOVE_BARS }]}
         >
           <Icon
             icon={failed ? CircleAlert : CircleCheck}
@@ -68,6 +77,6 @@ export function ToastHost() {
           )}
         </View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
