@@ -18,11 +18,10 @@ export type ScreenHeaderProps = {
   /** A tab's first screen has a large title and the way to Profile, and no Back button. */
   root?: boolean;
   actions?: ReactNode;
-  onBack?: () => void;
 };
 
 /** A screen's title with its buttons. */
-export function ScreenHeader({ title, subtitle, root, actions, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, root, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { width } = useWindowDimensions();
@@ -33,7 +32,7 @@ export function ScreenHeader({ title, subtitle, root, actions, onBack }: ScreenH
 
   return (
     <View className={clsx('flex-row items-center gap-3 px-4', isWide ? 'pb-4 pt-7' : 'py-3')}>
-      {!root && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack ?? goBack} />}
+      {!root && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
         <View className={root ? 'min-w-[8rem] flex-1' : 'min-w-[6rem] flex-1'}>
           <Text

@@ -8,6 +8,7 @@ interface Options {
   /** Shows the last answer while the next one loads. */
   keepPrevious?: boolean;
   staleTime?: number;
+  refetchInterval?: number | false;
 }
 
 /** A TanStack query for an operation that only reads. It waits while `input` is null. */

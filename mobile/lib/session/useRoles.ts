@@ -1,7 +1,6 @@
+import { STAFF_LIMITS } from '@pipfold/domain/staff/model';
 import { useList } from '../data/useList';
 import { useUserId } from './useUser';
-
-const MOST_ROLES = 100;
 
 /** The user's places on channel teams, as owner or staff. */
 export const useRoles = () =>
@@ -12,7 +11,7 @@ export const useRoles = () =>
         ['userId', '==', useUserId()],
         ['role', 'in', ['owner', 'staff']],
       ],
-      limit: MOST_ROLES,
+      limit: STAFF_LIMITS.teams,
     },
     { live: true, offline: true },
   );
