@@ -123,6 +123,6 @@ export interface MonthTotals {
   month: string;
   /** Totals by day, as JSON: Firestore is several times slower to read them as nested maps. */
   days: string;
-  /** Joins less leaves, so that one aggregate gives the members at the start of any month. */
+  /** Joins less leaves, so that a report can add up earlier months without reading their days. */
   netJoins: number;
 }

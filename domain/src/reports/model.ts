@@ -2,6 +2,7 @@ import type { ActivityEntry, Counts } from '../activity/model';
 import { LAPSED } from '../audiences/presets';
 import type { AutomationKind } from '../automations/model';
 import type { Member, Tier } from '../members/model';
+import type { PageCursor } from '../paging';
 import type { Instant } from '../time';
 import type { DayRange, Grain } from './range';
 
@@ -131,15 +132,9 @@ export interface ExportedEntry {
   cashier: string | null;
 }
 
-/** Where the last row handed over stands in the export's order. */
-export interface ExportCursor {
-  keys: Instant[];
-  id: string;
-}
-
 export interface ExportPage<Row> {
   rows: Row[];
   /** How many rows the export has in all. Only its first page counts them. */
   total: number | null;
-  next: ExportCursor | null;
+  next: PageCursor | null;
 }

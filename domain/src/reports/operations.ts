@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { audienceSchema } from '../audiences/schema';
-import { id, refusedAs } from '../fields';
+import { atChannel, id, refusedAs } from '../fields';
 import { operation } from '../operation';
+import { after } from '../paging';
 import type { Day } from '../time';
 import {
   LOG_TOPIC_NAMES,
@@ -15,8 +16,6 @@ import {
 } from './model';
 import { faultOf, RANGE_PRESETS } from './range';
 
-const channel = z.object({ channelId: id });
-
 const customRange = z.object({ from: z.iso.date(), to: z.iso.date() });
 
 /** For the form. It refuses what `resolveRange` would. */
@@ -29,24 +28,19 @@ export const customRangeOn = (today: Day) =>
 
 export const rangeChoice = z.union([z.enum(RANGE_PRESETS), customRange]);
 
-const ranged = channel.extend({ range: rangeChoice });
-
-const after = z
-  .object({ keys: z.array(z.int()).min(1).max(2), id })
-  .nullable()
-  .default(null);
+const ranged = atChannel.extend({ range: rangeChoice });
 
 export const reportOperations = {
   report: operation('owner', ranged).returning<RangeReport>(),
-  'reports.memberMix': operation('owner', channel).returning<MemberMix>(),
+  'reports.memberMix': operation('owner', atChannel).returning<MemberMix>(),
   'reports.campaign': operation(
     'owner',
-    channel.extend({ campaignId: id }),
+    atChannel.extend({ campaignId: id }),
   ).returning<CampaignReport>(),
   'reports.team': operation('owner', ranged).returning<TeamReport>(),
   'reports.exportMembers': operation(
     'owner',
-    channel.extend({ audience: audienceSchema, after }),
+    atChannel.extend({ audience: audienceSchema, after }),
   ).returning<ExportPage<ExportedMember>>(),
   'reports.exportActivity': operation(
     'owner',

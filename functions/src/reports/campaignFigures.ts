@@ -6,14 +6,12 @@ import type { Report } from '@pipfold/domain/reports/model';
 import { compact, orderBy, pick } from 'es-toolkit';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
+import { readEach } from '../core/database';
 
 type Figures = Pick<Report, 'coupons' | 'stampCards' | 'pips' | 'automations'>;
 
 /** Names the campaigns that count in `totals`, best first. No other campaign is read. */
-export async function campaignFigures(
-  { db, firestore }: Context,
-  totals: Totals,
-): Promise<Figures> {
+export async function campaignFigures({ db }: Context, totals: Totals): Promise<Figures> {
   async function ranked<Content extends CampaignContent>(
     contents: CollectionReference<Content>,
     countsById: Record<string, Counts> = {},
@@ -22,10 +20,10 @@ export async function campaignFigures(
     const refs = Object.keys(countsById)
       .filter((id) => !isAutomationKind(id) && hasCounts(countsById[id]))
       .map((id) => contents.doc(id));
-    const found = refs.length > 0 ? await firestore.getAll(...refs) : [];
-    const rows = compact(found.map((snapshot) => snapshot.data() as Content | undefined)).map(
-      (content) => ({ ...content, counts: countsById[content.id] ?? {} }),
-    );
+    const rows = compact(await readEach(refs)).map((content) => ({
+      ...content,
+      counts: countsById[content.id] ?? {},
+    }));
     return orderBy(rows, [(row) => countOf(row.counts, metric), 'title', 'id'], ['desc', 'asc']);
   }
 

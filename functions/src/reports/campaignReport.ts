@@ -6,8 +6,8 @@ import {
 } from '@pipfold/domain/reports/figures';
 import { CAMPAIGN_SCOPES } from '@pipfold/domain/reports/model';
 import { totalsIn } from '@pipfold/domain/reports/months';
-import { refuse } from '@pipfold/domain/refusals';
 import { addDays, dayOf } from '@pipfold/domain/time';
+import { readCampaign } from '../campaigns/readCampaign';
 import type { Handler } from '../core/handler';
 import { atOneMoment, readLedger } from './readLedger';
 
@@ -17,8 +17,7 @@ const ZONE_SLACK_DAYS = 2;
 /** One campaign's whole life: the days it ran, and any later ones on which its holders came in. */
 export const campaignReport: Handler<'reports.campaign'> = async (call, { campaignId }) => {
   const { db, channel, now } = call;
-  const campaign = (await db.campaigns.doc(campaignId).get()).data();
-  if (campaign?.channelId !== channel.id) refuse('notFound');
+  const campaign = await readCampaign(call, campaignId);
 
   const dayAt = (instant: number | null) => dayOf(Math.min(instant ?? now, now), channel.timeZone);
   const ran = { from: dayAt(campaign.startsAt), to: dayAt(campaign.endedAt ?? campaign.endsAt) };

@@ -43,7 +43,10 @@ describe('exporting members', () => {
 
   it('refuses a cursor from a differently sorted export', () =>
     expectRefusal(
-      till.asOwner('reports.exportMembers', { audience: 'all', after: { keys: [1, 2], id: 'a' } }),
+      till.asOwner('reports.exportMembers', {
+        audience: 'all',
+        after: { values: [1, 2], id: 'a' },
+      }),
       'invalidInput',
     ));
 });

@@ -1,13 +1,14 @@
 import { seatId } from '@pipfold/domain/ids';
+import type { PageCursor } from '@pipfold/domain/paging';
 import { refuse } from '@pipfold/domain/refusals';
-import { LOG_TOPICS, type ExportCursor, type ExportPage } from '@pipfold/domain/reports/model';
+import { LOG_TOPICS, type ExportPage } from '@pipfold/domain/reports/model';
 import { HOUR } from '@pipfold/domain/time';
 import { compact, keyBy, pick, uniq } from 'es-toolkit';
-import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { audienceQuery } from '../audiences/query';
-import { countOf, readAll } from '../core/database';
+import { countOf, readEach } from '../core/database';
 import type { ChannelCall, Handler } from '../core/handler';
 import { spend } from '../core/rateLimit';
+import { readPage, type SortedQuery } from '../core/readPage';
 import { transactWithoutLocks } from '../core/transact';
 import { spanOf } from './span';
 import { readTeam } from './teamReport';
@@ -19,27 +20,24 @@ const MOST_ROWS = 250_000;
 
 const PAGES = { name: 'exportPages', times: 500, per: HOUR };
 
-/** One page of `query`, which is in descending order of the instants in `sortedBy`. */
-async function readPage<Doc extends { id: string }>(
+async function exportPage<Doc extends { id: string }>(
   call: ChannelCall,
-  { query, sortedBy }: { query: Query<Doc>; sortedBy: (keyof NoInfer<Doc>)[] },
-  after: ExportCursor | null,
+  source: SortedQuery<Doc>,
+  after: PageCursor | null,
 ): Promise<ExportPage<Doc>> {
-  if (after && after.keys.length !== sortedBy.length) refuse('invalidInput', { field: 'after' });
   await transactWithoutLocks(call, (work) => spend(work, PAGES, call.channel.id));
 
-  const total = after ? null : await countOf(query.limit(MOST_ROWS + 1));
+  const total = after ? null : await countOf(source.query.limit(MOST_ROWS + 1));
   if (total && total > MOST_ROWS) refuse('exportTooLarge', { limit: MOST_ROWS });
-
-  const ordered = query.orderBy(FieldPath.documentId(), 'desc').limit(EXPORT_PAGE_ROWS);
-  const rows = await readAll(after ? ordered.startAfter(...after.keys, after.id) : ordered);
-  const last = rows[EXPORT_PAGE_ROWS - 1];
-  const next = last && { keys: sortedBy.map((field) => Number(last[field])), id: last.id };
-  return { rows, total, next: next ?? null };
+  return { ...(await readPage(source, after, EXPORT_PAGE_ROWS)), total };
 }
 
 export const exportMembers: Handler<'reports.exportMembers'> = async (call, input) => {
-  const page = await readPage(call, audienceQuery(call, call.channel, input.audience), input.after);
+  const page = await exportPage(
+    call,
+    audienceQuery(call, call.channel, input.audience),
+    input.after,
+  );
   const rows = page.rows.map((member) =>
     pick(member, [
       'memberNo',
@@ -65,15 +63,12 @@ export const exportActivity: Handler<'reports.exportActivity'> = async (call, in
     .orderBy('at', 'desc');
   if (input.topic) entries = entries.where('kind', 'in', LOG_TOPICS[input.topic]);
   if (input.cashierId) entries = entries.where('cashierId', '==', input.cashierId);
-  const page = await readPage(call, { query: entries, sortedBy: ['at'] }, input.after);
+  const page = await exportPage(call, { query: entries, sortedBy: ['at'] }, input.after);
 
   const seats = uniq(compact(page.rows.map(({ userId }) => userId))).map((userId) =>
     db.members.doc(seatId(channel.id, userId)),
   );
-  const [found, team] = await Promise.all([
-    transactWithoutLocks(call, (work) => work.getAll(seats)),
-    readTeam(call),
-  ]);
+  const [found, team] = await Promise.all([readEach(seats), readTeam(call)]);
   const members = keyBy(compact(found), ({ userId }) => userId);
   const cashiers = keyBy(team, ({ cashierId }) => cashierId);
 
