@@ -1,5 +1,4 @@
 import { blankCoupon } from '@pipfold/domain/coupons/draft';
-import { readAll } from '../src/core/database';
 import { publish } from './campaigns';
 import { CHANNEL_FORM } from './testServer';
 
@@ -19,10 +18,4 @@ export const collect = async (server, user, couponId, pipId) =>
 export async function redeemCopy(server, { owner, channelId }, user, instanceId) {
   const { nonce } = await server.call(user, 'issueRedeemToken', { instanceId });
   return server.call(owner, 'redeem', { channelId, instanceId, nonce });
-}
-
-/** A user's Inbox, oldest first. */
-export async function inboxOf({ db }, user) {
-  const items = await readAll(db.notifications.where('userId', '==', user.id));
-  return items.toSorted((a, b) => a.sentAt - b.sentAt);
 }

@@ -1,9 +1,10 @@
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { expect } from 'vitest';
 import { createUser } from '../src/account/createUser';
 import { openContext } from '../src/core/context';
-import { openDatabase } from '../src/core/database';
+import { openDatabase, readAll } from '../src/core/database';
 import { randomId } from '../src/core/random';
 import { transact } from '../src/core/transact';
 import { createServer } from '../src/createServer';
@@ -94,6 +95,10 @@ export function createTestServer(config = {}) {
     advance: (ms) => void (clock.time += ms),
     setTime: (iso) => void (clock.time = Date.parse(iso)),
 
+    /** A user's Inbox, oldest first. */
+    inboxOf: async ({ id }) =>
+      sortBy(await readAll(db.notifications.where('userId', '==', id)), ['sentAt']),
+
     /** Fills a collection with documents that only need to be counted. */
     addCopies: (collection, count, data) =>
       commit((work) => range(count).forEach(() => work.create(db[collection].doc(), data))),
@@ -101,7 +106,8 @@ export function createTestServer(config = {}) {
     async addChannel(form = {}) {
       const owner = await addUser({ displayName: 'Olive Owner' });
       const { channelId } = await call(owner, 'channels.create', { ...CHANNEL_FORM, ...form });
-      return { owner, channelId, channel: await read(db.channels.doc(channelId)) };
+      const asOwner = (name, input, extra) => call(owner, name, { channelId, ...input }, extra);
+      return { owner, channelId, asOwner, channel: await read(db.channels.doc(channelId)) };
     },
 
     async addStaff(channel) {
@@ -120,5 +126,5 @@ export function createTestServer(config = {}) {
   };
 }
 
-/** For `await expect(call).rejects.toMatchObject(refusal('fullyClaimed'))`. */
-export const refusal = (code) => ({ name: 'Refusal', code });
+export const expectRefusal = (call, code) =>
+  expect(call).rejects.toMatchObject({ name: 'Refusal', code });

@@ -4,13 +4,10 @@ import { seatId } from '@pipfold/domain/ids';
 import { BLANK_STAMP_CARD } from '@pipfold/domain/stamps/draft';
 import { STAMP_INTERVAL } from '@pipfold/domain/stamps/model';
 import { countBy } from 'es-toolkit';
-import { expect } from 'vitest';
 import { readAll } from '../src/core/database';
 import { publish } from './campaigns';
 import { publishCoupon } from './coupons';
-import { createTestServer, refusal } from './testServer';
-
-export const expectRefusal = (call, code) => expect(call).rejects.toMatchObject(refusal(code));
+import { createTestServer } from './testServer';
 
 /** How many of these calls succeeded, and how many failed with each code. */
 export const outcomesOf = async (calls) =>
@@ -38,7 +35,6 @@ export async function openTill({ server = createTestServer(), ...form } = {}) {
     cashier,
     member,
     act,
-    asOwner: (name, input) => act(name, input, { by: owner }),
     scanMember: ({ memberCode } = member) => act('counter.scan', { code: memberQr(memberCode) }),
     scanCoupon: ({ instanceId, nonce }, options) =>
       act('counter.scan', { code: couponQr(instanceId, nonce) }, options),
@@ -84,7 +80,7 @@ export async function openTill({ server = createTestServer(), ...form } = {}) {
     copyOf: ({ instanceId }) => server.read(db.couponInstances.doc(instanceId)),
     walletCard: ({ id } = member) => server.read(db.memberships.doc(seatId(channelId, id))),
     roleOf: ({ id }) => server.read(db.staffRoles.doc(seatId(channelId, id))),
-    inbox: ({ id } = member) => readAll(db.notifications.where('userId', '==', id)),
+    inbox: (user = member) => server.inboxOf(user),
     progresses: async () => (await ofChannel(db.stampProgress)).sort((a, b) => a.round - b.round),
     log: async (kind) =>
       (await ofChannel(db.activity.where('kind', '==', kind))).sort((a, b) => a.at - b.at),

@@ -1,7 +1,7 @@
 import { seatId } from '@pipfold/domain/ids';
 import { describe, expect, it } from 'vitest';
 import { beforeNextCommit, runLateJobs } from '../../test/races';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 
 const server = createTestServer();
 const stored = (user) => server.read(server.db.users.doc(user.id));
@@ -28,7 +28,7 @@ describe('a profile', () => {
       displayName: 'Ada',
       phone: 'ask me',
     });
-    await expect(saving).rejects.toMatchObject(refusal('phoneInvalid'));
+    await expectRefusal(saving, 'phoneInvalid');
   });
 
   it("brings a new name, and nothing else, to the channel's side", async () => {

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@pipfold/domain/time';
 import { getAuth } from 'firebase-admin/auth';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 const EMAIL = 'ada@example.test';
@@ -31,7 +31,7 @@ describe('signing in by mailed code', () => {
   it('takes a code with spaces in it, once', async () => {
     await request();
     await verify(lastCode().replace(/^.../, '$& '));
-    await expect(verify(lastCode())).rejects.toMatchObject(refusal('signInCodeExpired'));
+    await expectRefusal(verify(lastCode()), 'signInCodeExpired');
   });
 
   it('stores neither the code nor the address', async () => {
@@ -46,14 +46,14 @@ describe('signing in by mailed code', () => {
   it('refuses a code after ten minutes', async () => {
     await request();
     server.advance(10 * MINUTE);
-    await expect(verify(lastCode())).rejects.toMatchObject(refusal('signInCodeExpired'));
+    await expectRefusal(verify(lastCode()), 'signInCodeExpired');
   });
 
   it('counts parallel guesses against the same five', async () => {
     await request();
     const guesses = await Promise.allSettled(Array.from({ length: 12 }, () => verify(wrongCode())));
     expect(guesses.filter(({ reason }) => reason.code === 'signInCodeWrong')).toHaveLength(4);
-    await expect(verify(lastCode())).rejects.toMatchObject(refusal('signInCodeLocked'));
+    await expectRefusal(verify(lastCode()), 'signInCodeLocked');
   });
 
   it('makes a resend wait 30 seconds, and then only the new code works', async () => {
@@ -64,7 +64,7 @@ describe('signing in by mailed code', () => {
 
     server.advance(SECOND);
     await request();
-    await expect(verify(first)).rejects.toMatchObject(refusal('signInCodeWrong'));
+    await expectRefusal(verify(first), 'signInCodeWrong');
     await expect(verify(lastCode())).resolves.toHaveProperty('token');
   });
 
@@ -73,7 +73,7 @@ describe('signing in by mailed code', () => {
       await request(EMAIL, 'stranger');
       server.advance(MINUTE);
     }
-    await expect(request(EMAIL, 'stranger')).rejects.toMatchObject(refusal('tooManyRequests'));
+    await expectRefusal(request(EMAIL, 'stranger'), 'tooManyRequests');
     await request(EMAIL, 'home');
 
     server.advance(HOUR);
@@ -86,7 +86,7 @@ describe('signing in by mailed code', () => {
       await request(EMAIL, `caller ${caller}`);
       server.advance(MINUTE);
     }
-    await expect(request()).rejects.toMatchObject(refusal('tooManyRequests'));
+    await expectRefusal(request(), 'tooManyRequests');
   });
 
   it('says so when the mail fails, keeps the earlier code and allows a retry at once', async () => {
@@ -94,7 +94,7 @@ describe('signing in by mailed code', () => {
     server.advance(MINUTE);
     const send = vi.spyOn(server.services.mailer, 'send').mockRejectedValue(new Error('down'));
     for (let tries = 0; tries < 6; tries++) {
-      await expect(request()).rejects.toMatchObject(refusal('mailFailed'));
+      await expectRefusal(request(), 'mailFailed');
     }
     await expect(verify(lastCode())).resolves.toHaveProperty('token');
 
@@ -109,7 +109,7 @@ describe('signing in by mailed code', () => {
       await request();
       throw new Error('timed out');
     });
-    await expect(request()).rejects.toMatchObject(refusal('mailFailed'));
+    await expectRefusal(request(), 'mailFailed');
     await expect(verify(lastCode())).resolves.toHaveProperty('token');
   });
 
@@ -121,7 +121,7 @@ describe('signing in by mailed code', () => {
   it.each(['', 'ada', 'ada@example.test\r\nBcc: eve@example.test', 'a@b.test, c@d.test'])(
     'refuses the address %j',
     async (email) => {
-      await expect(request(email)).rejects.toMatchObject(refusal('emailInvalid'));
+      await expectRefusal(request(email), 'emailInvalid');
     },
   );
 });

@@ -3,7 +3,7 @@ import { DAY } from '@pipfold/domain/time';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { writeMembers } from '../../test/members';
-import { createTestServer, refusal, START } from '../../test/testServer';
+import { createTestServer, expectRefusal, START } from '../../test/testServer';
 import { readAll } from '../core/database';
 import { recipientsOf } from './recipients';
 
@@ -14,8 +14,7 @@ beforeEach(async () => {
   shop = await server.addChannel();
 });
 
-const ask = (name, input) => server.call(shop.owner, name, { channelId: shop.channelId, ...input });
-const sizeOf = (audience) => ask('resolveAudience', { audience });
+const sizeOf = (audience) => shop.asOwner('resolveAudience', { audience });
 const given = (...members) => writeMembers(server, shop.channelId, members);
 const daysAgo = (days) => START - days * DAY;
 
@@ -60,11 +59,11 @@ describe('the live count', () => {
     await given({ tags });
 
     expect((await sizeOf({ tags: tags.slice(1) })).count).toBe(1);
-    await expect(sizeOf({ tags })).rejects.toMatchObject(refusal('tooManyTags'));
+    await expectRefusal(sizeOf({ tags }), 'tooManyTags');
   });
 
   it('refuses an emptied filter', async () => {
-    await expect(sizeOf({ tags: [] })).rejects.toMatchObject(refusal('invalidInput'));
+    await expectRefusal(sizeOf({ tags: [] }), 'invalidInput');
   });
 });
 
@@ -75,13 +74,14 @@ describe('the recipients', () => {
 
     expect(await recipients('all')).toEqual([]);
     await given({});
-    await expect(recipients({ tags: ['unknown'] })).rejects.toMatchObject(refusal('audienceEmpty'));
+    await expectRefusal(recipients({ tags: ['unknown'] }), 'audienceEmpty');
   });
 });
 
 describe('saved audiences', () => {
   const saved = () => readAll(server.db.audiences.where('channelId', '==', shop.channelId));
-  const save = (name, filter = { tiers: ['gold'] }) => ask('audiences.save', { name, filter });
+  const save = (name, filter = { tiers: ['gold'] }) =>
+    shop.asOwner('audiences.save', { name, filter });
 
   it('replace one of the same name, in any case', async () => {
     await save('Best');
@@ -95,7 +95,7 @@ describe('saved audiences', () => {
   it('stop at the limit', async () => {
     for (const number of range(AUDIENCE_LIMITS.saved)) await save(`Group ${number}`);
 
-    await expect(save('One more')).rejects.toMatchObject(refusal('limitReached'));
+    await expectRefusal(save('One more'), 'limitReached');
   });
 
   it('are deleted by their own channel only', async () => {
@@ -103,12 +103,13 @@ describe('saved audiences', () => {
     const [{ id: audienceId }] = await saved();
     const other = await server.addChannel();
 
-    await expect(
+    await expectRefusal(
       server.call(other.owner, 'audiences.delete', { channelId: other.channelId, audienceId }),
-    ).rejects.toMatchObject(refusal('notFound'));
+      'notFound',
+    );
     expect(await saved()).toHaveLength(1);
 
-    await ask('audiences.delete', { audienceId });
+    await shop.asOwner('audiences.delete', { audienceId });
     expect(await saved()).toEqual([]);
   });
 });

@@ -3,8 +3,8 @@ import { DAY, MINUTE } from '@pipfold/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { automate, GIFT } from '../../test/automations';
 import { publish } from '../../test/campaigns';
-import { collect, inboxOf, redeemCopy } from '../../test/coupons';
-import { createTestServer, refusal } from '../../test/testServer';
+import { collect, redeemCopy } from '../../test/coupons';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 let server, shop;
@@ -15,8 +15,7 @@ beforeEach(async () => {
 
 const save = (kind, fields) => automate(server, shop, kind, fields);
 const addMember = (fields) => server.addMember(shop.channel, fields);
-const asOwner = (name, input) => server.call(shop.owner, name, { ...shop, ...input });
-const countFor = async (user) => (await inboxOf(server, user)).length;
+const countFor = async (user) => (await server.inboxOf(user)).length;
 
 async function sweepAfter(time) {
   server.advance(time);
@@ -78,19 +77,15 @@ describe('an automatic pip', () => {
 
   it('is saved by the owner alone, and not with a bad offer', async () => {
     const staff = await server.addStaff(shop.channel);
-    await expect(automate(server, { ...shop, owner: staff }, 'welcome')).rejects.toMatchObject(
-      refusal('notAllowed'),
-    );
-    await expect(save('welcome', { coupon: { ...GIFT, percent: '0' } })).rejects.toMatchObject(
-      refusal('percentInvalid'),
-    );
+    await expectRefusal(automate(server, { ...shop, owner: staff }, 'welcome'), 'notAllowed');
+    await expectRefusal(save('welcome', { coupon: { ...GIFT, percent: '0' } }), 'percentInvalid');
     expect(await readAll(server.db.pips)).toEqual([]);
   });
 });
 
 describe('win-back', () => {
   const countLapsed = async () =>
-    (await asOwner('automations.countLapsed', { inactiveDays: 30 })).count;
+    (await shop.asOwner('automations.countLapsed', { inactiveDays: 30 })).count;
 
   it('counts someone again who came back and lapsed anew, unless that visit is undone', async () => {
     const member = await addMember();
@@ -102,11 +97,11 @@ describe('win-back', () => {
     server.advance(35 * DAY);
     await save('winBack');
     server.advance(DAY);
-    const { entryId } = await asOwner('addStamp', { userId: member.id, stampCardId });
+    const { entryId } = await shop.asOwner('addStamp', { userId: member.id, stampCardId });
     server.advance(35 * DAY);
     expect(await countLapsed()).toBe(1);
 
-    await asOwner('counter.undo', { entryId });
+    await shop.asOwner('counter.undo', { entryId });
     await server.sweep();
     expect(await countLapsed()).toBe(0);
   });
@@ -114,7 +109,7 @@ describe('win-back', () => {
   it('goes at once to as many as it said, and not again when switched off and on', async () => {
     const [away, regular] = [await addMember(), await addMember()];
     server.advance(35 * DAY);
-    await asOwner('counter.checkIn', { userId: regular.id });
+    await shop.asOwner('counter.checkIn', { userId: regular.id });
     await addMember();
     expect(await countLapsed()).toBe(1);
 
@@ -138,16 +133,16 @@ describe('one stamp to go', () => {
   it('names each card, and is not repeated after an undo', async () => {
     await save('oneStampToGo');
     const member = await addMember();
-    const stamp = (stampCardId) => asOwner('addStamp', { userId: member.id, stampCardId });
+    const stamp = (stampCardId) => shop.asOwner('addStamp', { userId: member.id, stampCardId });
     const [coffee, cake] = [await publishCard('Coffee'), await publishCard('Cake')];
     const { entryId } = await stamp(coffee);
     await stamp(cake);
     await server.sweep();
-    await asOwner('counter.undo', { entryId });
+    await shop.asOwner('counter.undo', { entryId });
     await stamp(coffee);
     await server.sweep();
 
-    const bodies = (await inboxOf(server, member)).map((item) => item.body);
+    const bodies = (await server.inboxOf(member)).map((item) => item.body);
     expect(bodies.toSorted()).toEqual(['Cake: See you soon.', 'Coffee: See you soon.']);
   });
 });
@@ -157,14 +152,14 @@ describe('an automatic pip’s coupon', () => {
     const { couponId } = await save('winBack', { coupon: GIFT });
     const member = await addMember();
     const tryCollect = () => collect(server, member, couponId);
-    await expect(tryCollect()).rejects.toMatchObject(refusal('notOffered'));
+    await expectRefusal(tryCollect(), 'notOffered');
 
     await sweepAfter(30 * DAY);
     server.setTime('2027-04-20T15:00Z');
     const instanceId = await tryCollect();
     const { validTo } = await server.read(server.db.couponInstances.doc(instanceId));
     expect(validTo).toBe(Date.parse('2027-04-28T04:00Z'));
-    await expect(tryCollect()).rejects.toMatchObject(refusal('memberLimitReached'));
+    await expectRefusal(tryCollect(), 'memberLimitReached');
 
     await redeemCopy(server, shop, member, instanceId);
     await sweepAfter(30 * DAY);
@@ -179,7 +174,7 @@ describe('an automatic pip’s coupon', () => {
     server.advance(GIFT.lastsDays * DAY - MINUTE);
     const instanceId = await collect(server, prompt, couponId);
     server.advance(MINUTE);
-    await expect(collect(server, slow, couponId)).rejects.toMatchObject(refusal('campaignEnded'));
+    await expectRefusal(collect(server, slow, couponId), 'campaignEnded');
     await redeemCopy(server, shop, prompt, instanceId);
 
     await save('welcome', { coupon: GIFT });
@@ -195,7 +190,9 @@ describe('an automatic pip’s coupon', () => {
       await server.call(member, 'pips.view', { pipId });
       await redeemCopy(server, shop, member, await collect(server, member, couponId, pipId));
     }
-    const report = await asOwner('report', { range: { from: '2027-03-01', to: '2027-06-08' } });
+    const report = await shop.asOwner('report', {
+      range: { from: '2027-03-01', to: '2027-06-08' },
+    });
     expect(report.automations).toMatchObject([
       { kind: 'winBack', pip: { reached: 3, views: 3, collects: 3, collectsUsed: 3 } },
     ]);

@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { automate, GIFT } from '../../test/automations';
 import { publishPip } from '../../test/campaigns';
 import { collect } from '../../test/coupons';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 // What firestore.rules opens to an owner, but for the totals, of which they read one book.
@@ -18,8 +18,7 @@ beforeEach(async () => {
   birthday = await automate(server, shop, 'birthday', { coupon: GIFT });
 });
 
-const asOwner = (name, input) => server.call(shop.owner, name, { ...shop, ...input });
-const reportFor = (from, to) => asOwner('report', { range: { from, to } });
+const reportFor = (from, to) => shop.asOwner('report', { range: { from, to } });
 
 const allTheOwnerSees = () =>
   Promise.all([
@@ -27,7 +26,7 @@ const allTheOwnerSees = () =>
     readAll(server.db.dayTotals.where('book', '==', 'open')),
     readAll(server.db.monthTotals.where('book', '==', 'open')),
     reportFor('2027-03-10', '2027-03-10'),
-    asOwner('channels.countLosses'),
+    shop.asOwner('channels.countLosses'),
   ]);
 
 async function celebrate(members) {
@@ -80,12 +79,11 @@ describe('a birthday', () => {
       'pips.recipients',
       'reports.campaign',
     ]) {
-      await expect(asOwner(name, { couponId, campaignId: pipId })).rejects.toMatchObject(
-        refusal(expect.stringMatching(/notFound|invalidInput/)),
+      await expectRefusal(
+        shop.asOwner(name, { couponId, campaignId: pipId }),
+        expect.stringMatching(/notFound|invalidInput/),
       );
     }
-    await expect(publishPip(server, shop, { couponId })).rejects.toMatchObject(
-      refusal('couponUnavailable'),
-    );
+    await expectRefusal(publishPip(server, shop, { couponId }), 'couponUnavailable');
   });
 });

@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@pipfold/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { campaignOf, draftPip, onCampaign, publishPip, recipientsOf } from '../../test/campaigns';
 import { draftCoupon, publishCoupon } from '../../test/coupons';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 const TOMORROW = {
@@ -85,15 +85,13 @@ describe('the dates', () => {
 
   it('decide what an owner may do, however late the sweep is', async () => {
     const id = await publishPip(server, shop, TOMORROW);
-    await expect(call('end', id)).rejects.toMatchObject(refusal('notLive'));
+    await expectRefusal(call('end', id), 'notLive');
 
     server.setTime('2027-03-11T13:00:00Z');
-    await expect(call('unschedule', id)).rejects.toMatchObject(refusal('notScheduled'));
+    await expectRefusal(call('unschedule', id), 'notScheduled');
 
     server.setTime('2027-03-11T17:00:00Z');
-    await expect(call('extend', id, { endDay: '2027-04-01' })).rejects.toMatchObject(
-      refusal('notLive'),
-    );
+    await expectRefusal(call('extend', id, { endDay: '2027-04-01' }), 'notLive');
   });
 });
 
@@ -104,15 +102,13 @@ describe('a live campaign', () => {
     await call('end', id);
 
     expect(await pipOf(id)).toMatchObject({ status: 'expired', expireAt: server.clock.time });
-    await expect(call('extend', id, { endDay: '2027-04-01' })).rejects.toMatchObject(
-      refusal('notLive'),
-    );
+    await expectRefusal(call('extend', id, { endDay: '2027-04-01' }), 'notLive');
   });
 
   it('can be extended but not shortened, and tells nobody again', async () => {
     const id = await publishPip(server, shop, { endDay: '2027-03-12' });
     for (const endDay of ['2027-03-11', '2027-03-12']) {
-      await expect(call('extend', id, { endDay })).rejects.toMatchObject(refusal('extendOnly'));
+      await expectRefusal(call('extend', id, { endDay }), 'extendOnly');
     }
     await call('extend', id, { endDay: '2027-03-31' });
 
@@ -159,7 +155,7 @@ describe('going back to draft', () => {
     const again = { kind: 'coupon', draft: draftCoupon(server, { audience: { tiers: ['gold'] } }) };
 
     await call('unschedule', id);
-    await expect(call('publish', id, again)).rejects.toMatchObject(refusal('busy'));
+    await expectRefusal(call('publish', id, again), 'busy');
     await server.runJobs();
     await call('publish', id, again);
     await server.runJobs();

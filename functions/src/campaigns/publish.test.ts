@@ -12,7 +12,7 @@ import {
 } from '../../test/campaigns';
 import { publishCoupon } from '../../test/coupons';
 import { runLateJobs } from '../../test/races';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 const VIP = { tags: ['vip'] };
@@ -94,9 +94,7 @@ describe('Publish', () => {
     await addMember();
     const pip = { kind: 'pip', draft: draftPip(server, fields) };
     for (const name of ['campaigns.review', 'campaigns.publish']) {
-      await expect(onCampaign(server, shop, name, randomUUID(), pip)).rejects.toMatchObject(
-        refusal(code),
-      );
+      await expectRefusal(onCampaign(server, shop, name, randomUUID(), pip), code);
     }
     for (const name of ['campaigns', 'pips', 'recipientPages', 'jobs']) {
       expect(await readAll(server.db[name]), name).toEqual([]);
@@ -113,7 +111,7 @@ describe('Publish', () => {
 
   it('is refused to a suspended channel', async () => {
     await server.db.channels.doc(shop.channelId).update({ status: 'suspended' });
-    await expect(publishPip(server, shop)).rejects.toMatchObject(refusal('channelSuspended'));
+    await expectRefusal(publishPip(server, shop), 'channelSuspended');
   });
 });
 

@@ -5,7 +5,7 @@ import { geohashForLocation } from 'geofire-common';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addCrowd, publishPip } from '../../test/campaigns';
 import { beforeNextCommit, runLateJobs } from '../../test/races';
-import { CHANNEL_FORM, createTestServer, refusal } from '../../test/testServer';
+import { CHANNEL_FORM, createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 import { createChannel } from './createChannel';
 import { refreshCards } from './refreshCards';
@@ -69,16 +69,14 @@ describe('creating a channel', () => {
     [{ timeZone: 'Mars/Olympus' }, 'invalidInput'],
     [{ currency: 'dollars' }, 'invalidInput'],
   ])('refuses %o', async (changes, code) => {
-    await expect(create(changes)).rejects.toMatchObject(refusal(code));
+    await expectRefusal(create(changes), code);
   });
 
   it('is refused to an account that was deleted after the request began', async () => {
     const user = await server.addUser();
     const call = { ...(await server.context()), user, userId: user.id };
     await server.call(user, 'account.delete');
-    await expect(createChannel(call, CHANNEL_FORM)).rejects.toMatchObject(
-      refusal('signInRequired'),
-    );
+    await expectRefusal(createChannel(call, CHANNEL_FORM), 'signInRequired');
   });
 
   it('happens once when the request is repeated', async () => {
@@ -99,7 +97,7 @@ describe('creating a channel', () => {
 describe('changing a channel', () => {
   it('is for its owner alone', async () => {
     for (const user of [await server.addStaff(shop.channel), (await server.addChannel()).owner]) {
-      await expect(save({ name: 'Mine' }, user)).rejects.toMatchObject(refusal('notAllowed'));
+      await expectRefusal(save({ name: 'Mine' }, user), 'notAllowed');
     }
   });
 
@@ -115,9 +113,7 @@ describe('changing a channel', () => {
   });
 
   it('refuses a logo that is kept elsewhere', async () => {
-    await expect(save({ logoUrl: 'https://example.test/logo.png' })).rejects.toMatchObject(
-      refusal('imageUnreadable'),
-    );
+    await expectRefusal(save({ logoUrl: 'https://example.test/logo.png' }), 'imageUnreadable');
   });
 
   it('leaves the cards alone when nothing on them changes', async () => {

@@ -1,10 +1,10 @@
+import { seatId } from '@pipfold/domain/ids';
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { seatId } from '@pipfold/domain/ids';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip } from '../../test/campaigns';
-import { CHANNEL_FORM, createTestServer, refusal } from '../../test/testServer';
+import { CHANNEL_FORM, createTestServer, expectRefusal } from '../../test/testServer';
 import { setSuspended } from './setSuspended';
 
 const SCRIPT = path.join(import.meta.dirname, '../../scripts/channel.ts');
@@ -32,8 +32,8 @@ describe('a suspended channel', () => {
     await suspend(true);
     expect((await stored()).listings).toEqual([]);
     expect((await card()).channel.status).toBe('suspended');
-    await expect(join()).rejects.toMatchObject(refusal('channelSuspended'));
-    await expect(publishPip(server, shop)).rejects.toMatchObject(refusal('channelSuspended'));
+    await expectRefusal(join(), 'channelSuspended');
+    await expectRefusal(publishPip(server, shop), 'channelSuspended');
 
     await suspend(false);
     expect((await stored()).listings).toContain('offers:all');
@@ -51,7 +51,7 @@ describe('a suspended channel', () => {
 
 it('cannot restore a channel that is being deleted', async () => {
   await server.db.channels.doc(channelId).update({ status: 'closing' });
-  await expect(suspend(false)).rejects.toMatchObject(refusal('notFound'));
+  await expectRefusal(suspend(false), 'notFound');
 });
 
 describe('the operator’s script', () => {

@@ -1,6 +1,6 @@
 import { refuse } from '@pipfold/domain/refusals';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { once } from './once';
 import { transact, transactWithoutLocks } from './transact';
 
@@ -28,7 +28,7 @@ describe.each([
       work.afterCommit(async () => (started = true));
       refuse('notAllowed');
     });
-    await expect(refused).rejects.toMatchObject(refusal('notAllowed'));
+    await expectRefusal(refused, 'notAllowed');
     expect([await server.read(ref), started]).toEqual([undefined, false]);
   });
 

@@ -1,8 +1,8 @@
 import { DAY, SECOND } from '@pipfold/domain/time';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { START } from '../../test/testServer';
-import { openTill, outcomesOf, expectRefusal } from '../../test/till';
+import { expectRefusal, START } from '../../test/testServer';
+import { openTill, outcomesOf } from '../../test/till';
 
 let till, server, code;
 beforeEach(async () => {

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { openTill, outcomesOf, expectRefusal } from '../../test/till';
+import { expectRefusal } from '../../test/testServer';
+import { openTill, outcomesOf } from '../../test/till';
 
 let till, server;
 beforeEach(async () => {

@@ -1,8 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@pipfold/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { beforeNextCommit } from '../../test/races';
-import { START } from '../../test/testServer';
-import { openTill, expectRefusal } from '../../test/till';
+import { expectRefusal, START } from '../../test/testServer';
+import { openTill } from '../../test/till';
 import { readAll } from '../core/database';
 
 let till, server, card;

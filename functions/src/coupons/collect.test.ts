@@ -4,7 +4,7 @@ import { countBy, range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip } from '../../test/campaigns';
 import { collect, publishCoupon, redeemCopy } from '../../test/coupons';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 let server, shop, member;
@@ -15,7 +15,6 @@ beforeEach(async () => {
 });
 
 const publish = (fields) => publishCoupon(server, shop, fields);
-const asOwner = (name, input) => server.call(shop.owner, name, { ...shop, ...input });
 const seatOf = (user) => server.read(server.db.memberships.doc(seatId(shop.channelId, user.id)));
 const outcomeOf = (user, couponId) =>
   collect(server, user, couponId).then(
@@ -95,7 +94,7 @@ describe('the limit for each member', () => {
     const couponId = await publish({ perMemberLimit: 2, totalQty: 40 });
     const outcomes = await Promise.all(range(8).map(() => outcomeOf(member, couponId)));
     expect(countBy(outcomes, String)).toEqual({ granted: 2, memberLimitReached: 6 });
-    expect(await asOwner('coupons.stock', { couponId })).toEqual({ remaining: 38, held: 2 });
+    expect(await shop.asOwner('coupons.stock', { couponId })).toEqual({ remaining: 38, held: 2 });
   });
 
   it('gives a retried request its first copy', async () => {
@@ -130,15 +129,15 @@ describe('limited stock', () => {
   it('says "Fully claimed" rather than "ended" when both are true', async () => {
     const campaignId = await publish({ totalQty: 1 });
     await collect(server, member, campaignId);
-    await asOwner('campaigns.end', { campaignId });
+    await shop.asOwner('campaigns.end', { campaignId });
     expect(await outcomeOf(await server.addMember(shop.channel), campaignId)).toBe('fullyClaimed');
   });
 
   it('leaves no stock behind when a scheduled coupon goes back to draft', async () => {
     const campaignId = await publish({ totalQty: 30, startDay: '2027-03-20' });
-    await asOwner('campaigns.unschedule', { campaignId });
+    await shop.asOwner('campaigns.unschedule', { campaignId });
     expect(await readAll(server.db.couponStock)).toEqual([]);
-    await expect(collect(server, member, campaignId)).rejects.toMatchObject(refusal('notFound'));
+    await expectRefusal(collect(server, member, campaignId), 'notFound');
   });
 });
 
@@ -149,8 +148,6 @@ describe('publishing an amount', () => {
     expect(await server.read(server.db.coupons.doc(couponId))).toMatchObject({
       offer: { kind: 'amount', value: 275, currency: 'JPY' },
     });
-    await expect(publish({ offerKind: 'amount', amount: '275.5' })).rejects.toMatchObject(
-      refusal('amountTooPrecise'),
-    );
+    await expectRefusal(publish({ offerKind: 'amount', amount: '275.5' }), 'amountTooPrecise');
   });
 });

@@ -1,7 +1,7 @@
 import { DAY, SECOND } from '@pipfold/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { collect, inboxOf, publishCoupon, redeemCopy } from '../../test/coupons';
-import { createTestServer, refusal, START } from '../../test/testServer';
+import { collect, publishCoupon, redeemCopy } from '../../test/coupons';
+import { createTestServer, expectRefusal, START } from '../../test/testServer';
 
 let server, shop, holder, couponId, instanceId;
 beforeEach(async () => {
@@ -12,13 +12,12 @@ beforeEach(async () => {
   instanceId = await collect(server, holder, couponId);
 });
 
-const asOwner = (name, input) =>
-  server.call(shop.owner, name, { ...shop, couponId, campaignId: couponId, ...input });
+const asOwner = (name, input) => shop.asOwner(name, { couponId, campaignId: couponId, ...input });
 const redeem = (id = instanceId) => redeemCopy(server, shop, holder, id);
 const askForCode = (user = holder) => server.call(user, 'issueRedeemToken', { instanceId });
 const stateOf = async (id = instanceId) =>
   (await server.read(server.db.couponInstances.doc(id))).state;
-const inboxKinds = async () => (await inboxOf(server, holder)).map((item) => item.kind);
+const inboxKinds = async () => (await server.inboxOf(holder)).map((item) => item.kind);
 
 async function sweepAt(time) {
   server.setTime(time);
@@ -35,15 +34,15 @@ describe('a redeem code', () => {
   });
 
   it('is given to the holder alone', async () => {
-    await expect(askForCode(shop.owner)).rejects.toMatchObject(refusal('notFound'));
+    await expectRefusal(askForCode(shop.owner), 'notFound');
   });
 
   it('is withheld after leaving, until the holder rejoins', async () => {
     await server.call(holder, 'members.leave', shop);
-    await expect(askForCode()).rejects.toMatchObject(refusal('notMember'));
+    await expectRefusal(askForCode(), 'notMember');
     await server.call(holder, 'members.join', shop);
     await redeem();
-    await expect(askForCode()).rejects.toMatchObject(refusal('alreadyUsed'));
+    await expectRefusal(askForCode(), 'alreadyUsed');
   });
 
   it('works to the end of the last day in the channel’s zone, even after an early end', async () => {
@@ -52,7 +51,7 @@ describe('a redeem code', () => {
     server.setTime('2027-04-01T03:59:59Z');
     await redeem();
     server.advance(SECOND);
-    await expect(redeem(second)).rejects.toMatchObject(refusal('couponExpired'));
+    await expectRefusal(redeem(second), 'couponExpired');
 
     await server.sweep();
     expect([await stateOf(), await stateOf(second)]).toEqual(['used', 'expired']);
@@ -68,7 +67,7 @@ describe('the reminder', () => {
     server.advance(SECOND);
     await Promise.all([server.sweep(), server.sweep()]);
     await server.sweep();
-    expect(await inboxOf(server, holder)).toMatchObject([
+    expect(await server.inboxOf(holder)).toMatchObject([
       { kind: 'expiring', body: 'Use your coupon by the end of Wednesday, March 31.' },
     ]);
     expect(server.pushes).toMatchObject([{ userId: holder.id, ref: { id: instanceId } }]);
@@ -93,7 +92,7 @@ describe('the reminder', () => {
     server.setTime('2027-03-31T12:00Z');
     await collect(server, latecomer, couponId);
     await server.sweep();
-    expect(await inboxOf(server, latecomer)).toEqual([]);
+    expect(await server.inboxOf(latecomer)).toEqual([]);
   });
 });
 
@@ -114,7 +113,7 @@ describe('extending', () => {
     await asOwner('campaigns.extend', { endDay: '2027-04-10' });
     await server.runJobs();
     await sweepAt('2027-04-10T12:00Z');
-    expect((await inboxOf(server, holder))[0].body).toContain('April 10');
+    expect((await server.inboxOf(holder))[0].body).toContain('April 10');
   });
 
   it('brings back a copy that expired before the extension reached it', async () => {
@@ -131,13 +130,14 @@ describe('withdrawing', () => {
     await redeem(used);
     await asOwner('coupons.withdraw');
     await asOwner('coupons.withdraw');
-    await expect(askForCode()).rejects.toMatchObject(refusal('couponWithdrawn'));
+    await expectRefusal(askForCode(), 'couponWithdrawn');
 
     await server.runJobs();
     expect([await stateOf(), await stateOf(used)]).toEqual(['withdrawn', 'used']);
-    await expect(
+    await expectRefusal(
       collect(server, await server.addMember(shop.channel), couponId),
-    ).rejects.toMatchObject(refusal('couponWithdrawn'));
+      'couponWithdrawn',
+    );
     await sweepAt('2027-03-31T12:00Z');
     expect(await inboxKinds()).toEqual(['withdrawn']);
   });
@@ -155,9 +155,9 @@ describe('withdrawing', () => {
       server.call(user, 'coupons.withdraw', { channelId, couponId });
     const rival = await server.addChannel();
     const staff = await server.addStaff(shop.channel);
-    await expect(withdraw(rival.owner, rival)).rejects.toMatchObject(refusal('notFound'));
-    await expect(withdraw(staff, shop)).rejects.toMatchObject(refusal('notAllowed'));
+    await expectRefusal(withdraw(rival.owner, rival), 'notFound');
+    await expectRefusal(withdraw(staff, shop), 'notAllowed');
     server.advance(30 * DAY);
-    await expect(withdraw(shop.owner, shop)).rejects.toMatchObject(refusal('couponExpired'));
+    await expectRefusal(withdraw(shop.owner, shop), 'couponExpired');
   });
 });

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { everything, mentioning, openBusyShop } from '../../test/busyShop';
 import { draftPip, publishOnly } from '../../test/campaigns';
 import { beforeNextCommit, runLateJobs } from '../../test/races';
-import { refusal } from '../../test/testServer';
+import { expectRefusal } from '../../test/testServer';
 
 let shop, server;
 beforeEach(async () => {
@@ -38,7 +38,7 @@ describe('deleting an account', () => {
     await deleteAccount(shop.member);
     expect(mentioning(await everything(server), ...traces)).toEqual({});
     await expect(auth.getUser(id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
-    await expect(shop.rejoin()).rejects.toMatchObject(refusal('signInRequired'));
+    await expectRefusal(shop.rejoin(), 'signInRequired');
   });
 
   it('leaves nothing of a join that was under way', async () => {
@@ -74,9 +74,7 @@ describe('deleting an account', () => {
   });
 
   it('waits until the channels that it owns are transferred or deleted', async () => {
-    await expect(server.call(shop.owner, 'account.delete')).rejects.toMatchObject(
-      refusal('ownsChannels'),
-    );
+    await expectRefusal(server.call(shop.owner, 'account.delete'), 'ownsChannels');
     await shop.act('staff.answerOffer', { accept: true });
     await deleteAccount(shop.owner);
     expect(mentioning(await everything(server), shop.owner.id)).toEqual({});
@@ -94,9 +92,7 @@ describe('deleting a channel', () => {
   });
 
   it('asks for its name', async () => {
-    await expect(shop.asOwner('channels.delete', { name: 'Rival Deli' })).rejects.toMatchObject(
-      refusal('nameMismatch'),
-    );
+    await expectRefusal(shop.asOwner('channels.delete', { name: 'Rival Deli' }), 'nameMismatch');
   });
 
   it('leaves no card in the Wallet of someone who was just joining', async () => {

@@ -30,8 +30,8 @@ async function send(user, { times = 1, channelId = 'cafe', refId = randomId() } 
   return outcomes;
 }
 
-const inboxOf = (user) => readAll(server.db.notifications.where('userId', '==', user.id));
-const unreadOf = async (user) => (await inboxOf(user)).filter((item) => item.readAt === null);
+const unreadOf = async (user) =>
+  (await server.inboxOf(user)).filter((item) => item.readAt === null);
 
 describe('a push', () => {
   it('is capped at three across channels, while every item arrives', async () => {
@@ -43,7 +43,7 @@ describe('a push', () => {
 
     expect(countBy(outcomes, String)).toEqual({ pushed: 3, capped: 2 });
     expect(server.pushes).toHaveLength(3);
-    expect(await inboxOf(user)).toHaveLength(5);
+    expect(await server.inboxOf(user)).toHaveLength(5);
   });
 
   it('is allowed again from the user’s own midnight', async () => {
@@ -83,7 +83,7 @@ describe('a push', () => {
 
     expect(await send(user)).toEqual([reason]);
     expect(server.pushes).toEqual([]);
-    expect(await inboxOf(user)).toHaveLength(1);
+    expect(await server.inboxOf(user)).toHaveLength(1);
     expect((await server.read(server.db.users.doc(user.id))).pushes).toBeNull();
   });
 

@@ -2,7 +2,7 @@ import { sumTotals } from '@pipfold/domain/activity/totals';
 import { HOUR } from '@pipfold/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip } from '../../test/campaigns';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 import { createLink } from './createLink';
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
   [shop, stranger] = await Promise.all([server.addChannel(), server.addUser()]);
 });
 
-const ask = (name, extra) => server.call(shop.owner, name, { channelId: shop.channelId }, extra);
+const ask = (name, extra) => shop.asOwner(name, {}, extra);
 const resolve = ({ url }) => server.call(stranger, 'links.resolve', { token: url.split('/l/')[1] });
 const ofShop = (collection) =>
   readAll(server.db[collection].where('channelId', '==', shop.channelId));
@@ -36,7 +36,7 @@ describe('the invite link', () => {
     const fresh = await ask('links.invite');
     await ask('links.resetInvite', { requestId: 'reset' });
 
-    await expect(resolve(old)).rejects.toMatchObject(refusal('linkInvalid'));
+    await expectRefusal(resolve(old), 'linkInvalid');
     expect((await resolve(fresh)).channel.name).toBe('Corner Café');
   });
 });
@@ -45,7 +45,7 @@ describe('a link', () => {
   it.each(['', 'unknown', 'a/b', '__id__', '..'])(
     'with the token "%s" leads nowhere',
     async (token) => {
-      await expect(resolve({ url: `/l/${token}` })).rejects.toMatchObject(refusal('linkInvalid'));
+      await expectRefusal(resolve({ url: `/l/${token}` }), 'linkInvalid');
     },
   );
 
@@ -57,7 +57,7 @@ describe('a link', () => {
     server.advance(48 * HOUR - 1);
     expect((await resolve(link)).link.kind).toBe('staff');
     server.advance(1);
-    await expect(resolve(link)).rejects.toMatchObject(refusal('inviteExpired'));
+    await expectRefusal(resolve(link), 'inviteExpired');
   });
 });
 
@@ -88,7 +88,7 @@ describe('sharing a pip', () => {
     });
 
     for (const name of ['links.forPip', 'links.countShare']) {
-      await expect(server.call(other, name, { pipId })).rejects.toMatchObject(refusal('notFound'));
+      await expectRefusal(server.call(other, name, { pipId }), 'notFound');
     }
     const link = await server.call(vip, 'links.forPip', { pipId });
     expect(JSON.stringify(await resolve(link))).not.toContain('Secret');
@@ -99,7 +99,7 @@ describe('sharing a pip', () => {
     const share = () => server.call(stranger, 'links.countShare', { pipId });
     for (let count = 0; count < 20; count++) await share();
 
-    await expect(share()).rejects.toMatchObject(refusal('tooManyRequests'));
+    await expectRefusal(share(), 'tooManyRequests');
     expect(await sharesOf(pipId)).toBe(20);
   });
 });

@@ -1,7 +1,8 @@
 import { DAY } from '@pipfold/domain/time';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { openTill, outcomesOf, expectRefusal } from '../../test/till';
+import { expectRefusal } from '../../test/testServer';
+import { openTill, outcomesOf } from '../../test/till';
 
 let till, server;
 beforeEach(async () => {

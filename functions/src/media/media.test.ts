@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { draftPip, publishPip } from '../../test/campaigns';
-import { CHANNEL_FORM, createTestServer, refusal } from '../../test/testServer';
+import { CHANNEL_FORM, createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 import { IMAGES_PER_CHANNEL } from './uploadImage';
 
@@ -83,20 +83,20 @@ describe('an upload', () => {
     ],
     ['more than 5 MB', 'imageTooLarge', () => Buffer.alloc(5 * 2 ** 20 + 3)],
   ])('of %s is refused', async (_, code, bytes) => {
-    await expect(send(await bytes())).rejects.toMatchObject(refusal(code));
+    await expectRefusal(send(await bytes()), code);
     expect(await storedUrls()).toEqual([]);
   });
 
   it('is refused to staff and to another channel’s owner', async () => {
     const bytes = await plain('red').png().toBuffer();
     for (const user of [await server.addStaff(shop.channel), (await server.addChannel()).owner]) {
-      await expect(send(bytes, user)).rejects.toMatchObject(refusal('notAllowed'));
+      await expectRefusal(send(bytes, user), 'notAllowed');
     }
   });
 
   it('has to wait after 60 in an hour', async () => {
     for (let count = 0; count < 60; count++) await upload('red');
-    await expect(upload('red')).rejects.toMatchObject(refusal('tooManyRequests'));
+    await expectRefusal(upload('red'), 'tooManyRequests');
     server.advance(HOUR);
     await expect(upload('red')).resolves.toBeDefined();
   });
@@ -105,10 +105,8 @@ describe('an upload', () => {
 describe('an image', () => {
   it('from another host cannot be a logo or a pip’s picture', async () => {
     const imageUrl = 'https://tracker.example.test/pixel.png';
-    await expect(setLogo(imageUrl)).rejects.toMatchObject(refusal('imageUnreadable'));
-    await expect(publishPip(server, shop, { imageUrl })).rejects.toMatchObject(
-      refusal('imageUnreadable'),
-    );
+    await expectRefusal(setLogo(imageUrl), 'imageUnreadable');
+    await expectRefusal(publishPip(server, shop, { imageUrl }), 'imageUnreadable');
   });
 
   it('is swept away after two days unless a logo, a draft or a pip shows it', async () => {
@@ -144,9 +142,7 @@ describe('an image', () => {
   it('is removed on request only by its owner, and only when nothing shows it', async () => {
     const url = await upload('red');
     const remove = (user) => server.call(user, 'media.remove', { url });
-    await expect(remove((await server.addChannel()).owner)).rejects.toMatchObject(
-      refusal('notAllowed'),
-    );
+    await expectRefusal(remove((await server.addChannel()).owner), 'notAllowed');
 
     await setLogo(url);
     await remove(shop.owner);
@@ -160,5 +156,5 @@ describe('an image', () => {
 
 it('refuses an upload once the channel has all the images that it may keep', async () => {
   await server.addCopies('media', IMAGES_PER_CHANNEL, { channelId: shop.channelId });
-  await expect(upload('red')).rejects.toMatchObject(refusal('limitReached'));
+  await expectRefusal(upload('red'), 'limitReached');
 });

@@ -2,7 +2,7 @@ import { MEMBER_LIMITS } from '@pipfold/domain/members/model';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, it } from 'vitest';
 import { listPages, writeMembers } from '../../test/members';
-import { createTestServer, refusal, START } from '../../test/testServer';
+import { createTestServer, expectRefusal, START } from '../../test/testServer';
 
 const server = createTestServer();
 let shop;
@@ -24,9 +24,7 @@ it('lists the newest member first, for staff too, and for nobody else', async ()
     count: 2,
     members: [{ displayName: 'Late' }, { displayName: 'Early' }],
   });
-  await expect(list((await server.addChannel()).owner)).rejects.toMatchObject(
-    refusal('notAllowed'),
-  );
+  await expectRefusal(list((await server.addChannel()).owner), 'notAllowed');
 });
 
 it('searches by any word or by number, within the filters and among active members', async () => {
@@ -48,7 +46,7 @@ it('searches by any word or by number, within the filters and among active membe
 it('refuses a cursor that belongs to another filter', async () => {
   const after = { values: [1, 2], id: 'someone' };
 
-  await expect(list(shop.owner, { after })).rejects.toMatchObject(refusal('invalidInput'));
+  await expectRefusal(list(shop.owner, { after }), 'invalidInput');
 });
 
 it('pages through members who joined at the same instant, and counts them once', async () => {

@@ -3,7 +3,7 @@ import { DAY } from '@pipfold/domain/time';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip } from '../../test/campaigns';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 import { beginWork } from '../core/work';
 import { enrol } from './membership';
@@ -68,10 +68,10 @@ describe('joining', () => {
 
   it('is refused at a suspended channel, and without a name', async () => {
     const nameless = await server.addUser({ displayName: '' });
-    await expect(join(nameless)).rejects.toMatchObject(refusal('nameRequired'));
+    await expectRefusal(join(nameless), 'nameRequired');
 
     await setStatus('suspended');
-    await expect(join(await server.addUser())).rejects.toMatchObject(refusal('channelSuspended'));
+    await expectRefusal(join(await server.addUser()), 'channelSuspended');
   });
 });
 
@@ -116,7 +116,7 @@ describe('leaving', () => {
     const goAndReturn = () => leave(user).then(() => join(user));
     for (let round = 0; round < 20; round++) await goAndReturn();
 
-    await expect(goAndReturn()).rejects.toMatchObject(refusal('tooManyRequests'));
+    await expectRefusal(goAndReturn(), 'tooManyRequests');
     expect((await half('members', user)).status).toBe('left');
   });
 

@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip } from '../../test/campaigns';
 import { writeMembers } from '../../test/members';
-import { createTestServer, refusal, START } from '../../test/testServer';
+import { createTestServer, expectRefusal, START } from '../../test/testServer';
 import { readAll } from '../core/database';
 import { retagJob } from './retag';
 
@@ -18,9 +18,7 @@ beforeEach(async () => {
   shop = await server.addChannel();
 });
 
-const ask = (name, input, extra) =>
-  server.call(shop.owner, name, { channelId: shop.channelId, ...input }, extra);
-const update = (userIds, changes) => ask('members.update', { userIds, ...changes });
+const update = (userIds, changes) => shop.asOwner('members.update', { userIds, ...changes });
 const given = (...members) => writeMembers(server, shop.channelId, members);
 const all = (collection) => readAll(server.db[collection].where('channelId', '==', shop.channelId));
 const tagsOfMembers = async () => (await all('members')).map((member) => member.tags);
@@ -33,7 +31,7 @@ describe('changing members', () => {
       await update([`user${index}`], { addTags: [tag] });
     }
 
-    const counts = await ask('members.countTags', { tags: await listedTags() });
+    const counts = await shop.asOwner('members.countTags', { tags: await listedTags() });
     expect(counts).toEqual([{ tag: 'vip', count: 3 }]);
   });
 
@@ -51,7 +49,7 @@ describe('changing members', () => {
   it('shows the customer their tier, and neither their tags nor the note', async () => {
     const user = await server.addMember(shop.channel);
     await update([user.id], { tier: 'gold', addTags: ['fussy'] });
-    await ask('members.saveNote', { userId: user.id, note: ' Oat milk \n\n\n No sugar ' });
+    await shop.asOwner('members.saveNote', { userId: user.id, note: ' Oat milk \n\n\n No sugar ' });
 
     const [card] = await all('memberships');
     expect(card.tier).toBe('gold');
@@ -62,9 +60,7 @@ describe('changing members', () => {
   it('changes nobody if one of them would have too many tags', async () => {
     await given({}, { tags: range(TAG_LIMITS.perMember).map(String) });
 
-    await expect(update(['user0', 'user1'], { addTags: ['extra'] })).rejects.toMatchObject(
-      refusal('tooManyTags'),
-    );
+    await expectRefusal(update(['user0', 'user1'], { addTags: ['extra'] }), 'tooManyTags');
     expect((await tagsOfMembers()).flat()).not.toContain('extra');
     expect(await listedTags()).not.toContain('extra');
   });
@@ -72,9 +68,7 @@ describe('changing members', () => {
   it('refuses a new tag, but not a known one, at a channel that has its fill', async () => {
     await given(...range(TAG_LIMITS.perChannel).map((number) => ({ tags: [String(number)] })));
 
-    await expect(update(['user0'], { addTags: ['extra'] })).rejects.toMatchObject(
-      refusal('tooManyTags'),
-    );
+    await expectRefusal(update(['user0'], { addTags: ['extra'] }), 'tooManyTags');
     expect(await update(['user0'], { addTags: ['7'] })).toEqual({ count: 1 });
   });
 
@@ -84,20 +78,17 @@ describe('changing members', () => {
     const staff = await server.addStaff(other.channel);
     const promotion = { channelId: other.channelId, userIds: [userId], tier: 'gold' };
 
-    await expect(server.call(staff, 'members.update', promotion)).rejects.toMatchObject(
-      refusal('notAllowed'),
-    );
-    await expect(update([userId], { tier: 'gold' })).rejects.toMatchObject(refusal('notFound'));
-    await expect(ask('members.saveNote', { userId, note: 'x' })).rejects.toMatchObject(
-      refusal('notFound'),
-    );
+    await expectRefusal(server.call(staff, 'members.update', promotion), 'notAllowed');
+    await expectRefusal(update([userId], { tier: 'gold' }), 'notFound');
+    await expectRefusal(shop.asOwner('members.saveNote', { userId, note: 'x' }), 'notFound');
     const member = await server.read(server.db.members.doc(seatId(other.channelId, userId)));
     expect(member).toMatchObject({ tier: 'basic', note: '' });
   });
 });
 
 describe('renaming a tag', () => {
-  const rename = (extra) => ask('members.renameTag', { from: 'VIP', to: 'Friends' }, extra);
+  const rename = (extra) =>
+    shop.asOwner('members.renameTag', { from: 'VIP', to: 'Friends' }, extra);
 
   it('reaches every member, those who left included, and merges into a tag that exists', async () => {
     const many = range(250).map(() => ({ tags: ['vip'] }));
@@ -120,8 +111,8 @@ describe('renaming a tag', () => {
     await given({ tags: ['local', 'vip'] });
     const filter = { tags: ['local', 'vip'], inactiveDays: 30 };
     const draft = { ...blankPip(shop.channel, START), title: 'Hello', audience: filter };
-    await ask('audiences.save', { name: 'Missed', filter });
-    await ask('campaigns.saveDraft', { campaignId: randomUUID(), kind: 'pip', draft });
+    await shop.asOwner('audiences.save', { name: 'Missed', filter });
+    await shop.asOwner('campaigns.saveDraft', { campaignId: randomUUID(), kind: 'pip', draft });
     await rename();
     await server.runJobs();
 
@@ -137,16 +128,10 @@ describe('renaming a tag', () => {
     await rename();
 
     for (const tag of ['vip', 'friends']) {
-      await expect(publishPip(server, shop, { audience: { tags: [tag] } })).rejects.toMatchObject(
-        refusal('tagChanging'),
-      );
-      await expect(update(['user0'], { addTags: [tag] })).rejects.toMatchObject(
-        refusal('tagChanging'),
-      );
+      await expectRefusal(publishPip(server, shop, { audience: { tags: [tag] } }), 'tagChanging');
+      await expectRefusal(update(['user0'], { addTags: [tag] }), 'tagChanging');
     }
-    await expect(ask('members.deleteTag', { tag: 'local' })).rejects.toMatchObject(
-      refusal('tagChanging'),
-    );
+    await expectRefusal(shop.asOwner('members.deleteTag', { tag: 'local' }), 'tagChanging');
 
     await update(['user1'], { addTags: ['student'] });
     await server.runJobs();
@@ -171,13 +156,16 @@ describe('renaming a tag', () => {
 describe('deleting a tag', () => {
   it('leaves an audience that named it with nobody, not with everybody', async () => {
     await given({ tags: ['local', 'vip'], tier: 'gold' }, { tier: 'gold' });
-    await ask('audiences.save', { name: 'Best', filter: { tags: ['vip'], tiers: ['gold'] } });
-    await ask('members.deleteTag', { tag: 'vip' });
+    await shop.asOwner('audiences.save', {
+      name: 'Best',
+      filter: { tags: ['vip'], tiers: ['gold'] },
+    });
+    await shop.asOwner('members.deleteTag', { tag: 'vip' });
     await server.runJobs();
 
     expect(await tagsOfMembers()).toEqual([['local'], []]);
     expect(await listedTags()).toEqual(['local']);
     const [{ filter }] = await all('audiences');
-    expect((await ask('resolveAudience', { audience: filter })).count).toBe(0);
+    expect((await shop.asOwner('resolveAudience', { audience: filter })).count).toBe(0);
   });
 });

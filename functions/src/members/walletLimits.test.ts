@@ -2,7 +2,8 @@ import { COUPON_LIMITS } from '@pipfold/domain/coupons/model';
 import { WALLET_LIMITS } from '@pipfold/domain/wallet/model';
 import { beforeEach, expect, it } from 'vitest';
 import { collect, publishCoupon, redeemCopy } from '../../test/coupons';
-import { expectRefusal, openTill } from '../../test/till';
+import { expectRefusal } from '../../test/testServer';
+import { openTill } from '../../test/till';
 
 let till, server, member;
 beforeEach(async () => {

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { automate, GIFT } from '../../test/automations';
 import { campaignOf, onCampaign, publishPip, recipientsOf } from '../../test/campaigns';
 import { collect, publishCoupon } from '../../test/coupons';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 
 const VIP = { tags: ['vip'] };
 
@@ -27,16 +27,12 @@ describe('a pip with a coupon', () => {
   });
 
   it('cannot be public unless the coupon is', async () => {
-    await expect(attach(await coupon(), { isPublic: true })).rejects.toMatchObject(
-      refusal('couponNotPublic'),
-    );
+    await expectRefusal(attach(await coupon(), { isPublic: true }), 'couponNotPublic');
     await attach(await coupon({ isPublic: true }), { isPublic: true });
   });
 
   it('cannot stay open to later joiners where the coupon is for a chosen few', async () => {
-    await expect(attach(await coupon({ audience: VIP }))).rejects.toMatchObject(
-      refusal('couponNotForAll'),
-    );
+    await expectRefusal(attach(await coupon({ audience: VIP })), 'couponNotForAll');
   });
 
   it('is judged by who was granted the coupon, not by its filter', async () => {
@@ -63,9 +59,7 @@ describe('a pip with a coupon', () => {
     const couponId = await coupon({ audience: VIP });
     await server.call(vip, 'members.leave', { channelId: shop.channelId });
 
-    await expect(attach(couponId, { onlyCouponAudience: true })).rejects.toMatchObject(
-      refusal('audienceEmpty'),
-    );
+    await expectRefusal(attach(couponId, { onlyCouponAudience: true }), 'audienceEmpty');
   });
 
   it.each([
@@ -81,9 +75,7 @@ describe('a pip with a coupon', () => {
       async () => (await automate(server, shop, 'birthday', { coupon: GIFT })).couponId,
     ],
   ])('is refused where the coupon %s', async (_, make) => {
-    await expect(attach(await make(), { startDay: '2027-03-12' })).rejects.toMatchObject(
-      refusal('couponUnavailable'),
-    );
+    await expectRefusal(attach(await make(), { startDay: '2027-03-12' }), 'couponUnavailable');
   });
 
   it('keeps a scheduled coupon from going back to draft', async () => {
@@ -91,7 +83,7 @@ describe('a pip with a coupon', () => {
     const pipId = await attach(couponId, { startDay: '2027-03-11' });
     const unschedule = (id) => onCampaign(server, shop, 'campaigns.unschedule', id);
 
-    await expect(unschedule(couponId)).rejects.toMatchObject(refusal('couponAttached'));
+    await expectRefusal(unschedule(couponId), 'couponAttached');
     await unschedule(pipId);
     await unschedule(couponId);
   });

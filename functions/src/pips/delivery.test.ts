@@ -13,7 +13,7 @@ import {
   publishPip,
   recipientsOf,
 } from '../../test/campaigns';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { forgetRecipient } from '../campaigns/forgetRecipient';
 import { readAll } from '../core/database';
 
@@ -130,9 +130,10 @@ describe('a test to myself', () => {
 
   it('needs something to say', async () => {
     const draft = draftPip(server, { body: ' ' });
-    await expect(
+    await expectRefusal(
       onCampaign(server, shop, 'pips.sendTest', randomUUID(), { draft }),
-    ).rejects.toMatchObject(refusal('invalidInput'));
+      'invalidInput',
+    );
   });
 });
 

@@ -2,7 +2,7 @@ import { PIP_LIMITS } from '@pipfold/domain/pips/model';
 import { DAY } from '@pipfold/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { onCampaign, publishPip } from '../../test/campaigns';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 
 let server, shop;
 beforeEach(async () => {
@@ -42,7 +42,7 @@ describe('what the map knows of a channel’s pips', () => {
   it('is whole, because a public pip past the limit is refused until another ends', async () => {
     let last;
     for (let count = 0; count < PIP_LIMITS.publicAtOnce; count++) last = await publishPublic();
-    await expect(publishPublic()).rejects.toMatchObject(refusal('tooManyPublicPips'));
+    await expectRefusal(publishPublic(), 'tooManyPublicPips');
 
     await onCampaign(server, shop, 'campaigns.end', last);
     await publishPublic();

@@ -11,7 +11,7 @@ import {
   publishPip,
   recipientsOf,
 } from '../../test/campaigns';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 let server, shop, crowd;
@@ -22,9 +22,7 @@ beforeAll(async () => {
 });
 beforeEach(() => server.advance(10 * DAY));
 
-const atCounter = (name, input) =>
-  server.call(shop.owner, name, { channelId: shop.channelId, ...input });
-const visit = (userId) => atCounter('counter.checkIn', { userId });
+const visit = (userId) => shop.asOwner('counter.checkIn', { userId });
 const trialOf = (id) => onCampaign(server, shop, 'pips.trial', id);
 
 async function publishMeasured() {
@@ -42,9 +40,7 @@ describe('measuring the effect', () => {
       visibility: 'granted',
     });
     expect((await campaignOf(server, id)).send.reach).toEqual({ pushed: 160, heldBack: 40 });
-    await expect(
-      server.call({ id: heldBack[0] }, 'pips.view', { pipId: id }),
-    ).rejects.toMatchObject(refusal('notFound'));
+    await expectRefusal(server.call({ id: heldBack[0] }, 'pips.view', { pipId: id }), 'notFound');
     expect((await publishMeasured()).heldBack).not.toEqual(heldBack);
   });
 
@@ -76,11 +72,11 @@ describe('measuring the effect', () => {
       title: 'Coffee',
       reward: 'A free one',
     });
-    await atCounter('addStamp', { userId: sent[0], stampCardId });
+    await shop.asOwner('addStamp', { userId: sent[0], stampCardId });
     expect((await trialOf(id)).sent.visited).toBe(1);
 
     const [stamp] = await readAll(server.db.activity.where('kind', '==', 'stamped'));
-    await atCounter('counter.undo', { entryId: stamp.id });
+    await shop.asOwner('counter.undo', { entryId: stamp.id });
     expect((await trialOf(id)).sent.visited).toBe(0);
   });
 
@@ -91,13 +87,12 @@ describe('measuring the effect', () => {
   });
 
   it('is refused for a public pip, and for 199 members', async () => {
-    await expect(
+    await expectRefusal(
       publishPip(server, shop, { measured: true, isPublic: true }),
-    ).rejects.toMatchObject(refusal('publicCannotBeMeasured'));
+      'publicCannotBeMeasured',
+    );
 
     await server.call(crowd[0], 'members.leave', { channelId: shop.channelId });
-    await expect(publishPip(server, shop, { measured: true })).rejects.toMatchObject(
-      refusal('audienceTooSmallToMeasure'),
-    );
+    await expectRefusal(publishPip(server, shop, { measured: true }), 'audienceTooSmallToMeasure');
   });
 });

@@ -2,7 +2,7 @@ import { sumTotals } from '@pipfold/domain/activity/totals';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip, recipientsOf } from '../../test/campaigns';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { readAll } from '../core/database';
 
 const VIP = { tags: ['vip'] };
@@ -55,7 +55,7 @@ describe('a view', () => {
     ['a recipient, of a scheduled pip', { isPublic: true, startDay: '2027-03-11' }, () => vip],
   ])('is refused to %s, like that of a pip that does not exist', async (_, fields, reader) => {
     const id = await publishPip(server, shop, fields);
-    await expect(view(await reader(), id)).rejects.toMatchObject(refusal('notFound'));
+    await expectRefusal(view(await reader(), id), 'notFound');
     expect(await viewsOf(id)).toBe(0);
   });
 });

@@ -1,10 +1,10 @@
-import { gunzipSync } from 'node:zlib';
 import { project, TILE } from '@pipfold/domain/places/geo';
 import { isTimeZone } from '@pipfold/domain/time';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
+import { gunzipSync } from 'node:zlib';
 import { describe, expect, it, vi } from 'vitest';
-import { createTestServer, refusal } from '../../test/testServer';
+import { createTestServer, expectRefusal } from '../../test/testServer';
 import { cutShores, signedArea } from './cutShores';
 
 vi.mock('node:zlib', { spy: true });
@@ -86,7 +86,7 @@ describe('searching for a place', () => {
     ));
 
   it('refuses a query longer than any address', async () => {
-    await expect(search('a '.repeat(500))).rejects.toMatchObject(refusal('invalidInput'));
+    await expectRefusal(search('a '.repeat(500)), 'invalidInput');
   });
 });
 
@@ -142,8 +142,6 @@ describe('a sheet of our own map', () => {
 
   it('is refused when larger than any screen', async () => {
     const frame = { zoom: 7, left: 0, top: 0, columns: 128, rows: 128 };
-    await expect(server.call(user, 'places.mapSheet', frame)).rejects.toMatchObject(
-      refusal('invalidInput'),
-    );
+    await expectRefusal(server.call(user, 'places.mapSheet', frame), 'invalidInput');
   });
 });

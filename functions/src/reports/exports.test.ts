@@ -1,7 +1,8 @@
 import { DAY } from '@pipfold/domain/time';
 import { range, uniq } from 'es-toolkit';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { expectRefusal, openTill } from '../../test/till';
+import { expectRefusal } from '../../test/testServer';
+import { openTill } from '../../test/till';
 import { record } from '../activity/recorder';
 import { EXPORT_PAGE_ROWS } from './exports';
 

@@ -6,7 +6,8 @@ import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishPip } from '../../test/campaigns';
 import { collect, publishCoupon, redeemCopy } from '../../test/coupons';
-import { expectRefusal, openTill } from '../../test/till';
+import { expectRefusal } from '../../test/testServer';
+import { openTill } from '../../test/till';
 
 let till, server;
 beforeEach(async () => {

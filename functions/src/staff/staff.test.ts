@@ -2,7 +2,8 @@ import { STAFF_LIMITS } from '@pipfold/domain/staff/model';
 import { HOUR } from '@pipfold/domain/time';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { openTill, outcomesOf, expectRefusal } from '../../test/till';
+import { expectRefusal } from '../../test/testServer';
+import { openTill, outcomesOf } from '../../test/till';
 
 let till, server, owner, cashier;
 beforeEach(async () => {

@@ -2,8 +2,8 @@ import { STAMP_LIMITS } from '@pipfold/domain/stamps/model';
 import { DAY, MINUTE, SECOND } from '@pipfold/domain/time';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { START } from '../../test/testServer';
-import { openTill, outcomesOf, expectRefusal } from '../../test/till';
+import { expectRefusal, START } from '../../test/testServer';
+import { openTill, outcomesOf } from '../../test/till';
 import { readAll } from '../core/database';
 
 let till, server, card;
