@@ -2,8 +2,7 @@ import { isRefusal } from '@pipfold/domain/refusals';
 import { HOUR, SECOND } from '@pipfold/domain/time';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { closeUnwatchedListeners } from './listeners';
-import { isLiveKey } from './queryKeys';
+import { closeUnwatchedListeners, isListening } from './listeners';
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -32,5 +31,5 @@ export function createQueryClient() {
 
 /** After a change: the screen in view reloads now, the others when they are next shown. */
 export function refreshQueries(client: QueryClient) {
-  void client.invalidateQueries({ predicate: ({ queryKey }) => !isLiveKey(queryKey) });
+  void client.invalidateQueries({ predicate: (query) => !isListening(query) });
 }

@@ -12,5 +12,3 @@ export const queryKeys = {
   operation: (name: OperationName, input: unknown) => ['operation', name, input] as const,
   operationPages: (name: OperationName, input: unknown) => ['operationPages', name, input] as const,
 };
-
-export const isLiveKey = (queryKey: readonly unknown[]) => queryKey[0] === 'live';
