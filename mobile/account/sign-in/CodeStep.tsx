@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
 import { callOperation } from '@/lib/api/callOperation';
+import { useBackButton } from '@/lib/platform/useBackButton';
 import { ResendButton } from './ResendButton';
 import { SignInFrame } from './SignInFrame';
 import { useSignIn } from './useSignIn';
@@ -19,6 +20,8 @@ export function CodeStep({ email, onChangeEmail }: Props) {
   const signIn = useSignIn(
     async (code: string) => (await callOperation('verifyCode', { email, code })).token,
   );
+
+  useBackButton(onChangeEmail);
 
   // A refused code makes room for the next try. One that never reached the server stays.
   const submit = (code: string) =>

@@ -4,13 +4,11 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii } from '@/lib/theme/tokens';
-import { useColors } from '@/lib/theme/useColors';
-import { SheetHeader } from './SheetHeader';
-import { useSheetFooter } from './useSheetFooter';
+import { useBackButton } from '@/lib/platform/useBackButton';
+import { useSheetBars } from './useSheetBars';
 
 const MAX_WIDTH = 520;
 
@@ -22,23 +20,35 @@ export type SheetProps = {
   children: ReactNode;
 };
 
+// VoiceOver skips only the siblings of a modal view, and this one's sibling is the whole screen.
+function Layer({ children }: PropsWithChildren) {
+  return (
+    <View aria-modal className="absolute inset-0" style={{ pointerEvents: 'box-none' }}>
+      {children}
+    </View>
+  );
+}
+
+// The library's own backdrop and background are stops for a screen reader, named in English.
 function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function Background() {
+  return <View className="pointer-events-none absolute inset-0 rounded-t-sheet bg-surface" />;
 }
 
 /** A sheet that rises over the screen, as tall as its content. */
-export function Sheet({ open, onClose, title, footer, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { open, onClose, children } = props;
   const sheet = useRef<BottomSheetModal>(null);
   const isUp = useRef(false);
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const footerComponent = useSheetFooter(footer);
-
-  const closeOnBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const bars = useSheetBars(props);
+  useBackButton(onClose, open);
 
   useEffect(() => {
     if (!open) return;
@@ -46,9 +56,7 @@ export function Sheet({ open, onClose, title, footer, children }: SheetProps) {
     Keyboard.dismiss();
     modal?.present();
     isUp.current = true;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => closeOnBack());
     return () => {
-      back.remove();
       // A sheet that is dismissed again after being swiped away never opens again.
       if (isUp.current) modal?.dismiss();
       isUp.current = false;
@@ -63,21 +71,22 @@ export function Sheet({ open, onClose, title, footer, children }: SheetProps) {
 
   return (
     <BottomSheetModal
+      {...bars}
       ref={sheet}
       onDismiss={reportSwipe}
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + 16}
       keyboardBlurBehavior="restore"
+      // Only the header drags the sheet, or it would take the gestures of sliders and wheels.
+      enableContentPanningGesture={false}
+      containerComponent={Layer}
       backdropComponent={Backdrop}
-      footerComponent={footerComponent}
+      backgroundComponent={Background}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors.outline }}
     >
       <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
-        <View aria-modal onAccessibilityEscape={onClose} className="gap-4 px-4 pb-2">
-          <SheetHeader title={title} onClose={onClose} />
+        <View onAccessibilityEscape={onClose} className="gap-4 px-4 pb-2 pt-1">
           {children}
         </View>
       </BottomSheetScrollView>
