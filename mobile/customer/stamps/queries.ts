@@ -44,6 +44,7 @@ function useOfferedCards(channelId: string) {
         ['channelId', '==', channelId],
         ['kind', '==', 'stampCard'],
       ],
+      orderBy: ['grantedAt', 'desc'],
       limit: MOST_GRANTS,
     },
     KEPT_CURRENT,
