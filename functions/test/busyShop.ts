@@ -38,7 +38,7 @@ export async function serverWith(documents, time) {
 /** A shop in which one member has done everything that a member can, beside a rival's empty shop. */
 export async function openBusyShop() {
   const till = await openTill();
-  const { server, member, channelId, asOwner } = till;
+  const { server, member, asOwner } = till;
   const asMember = (name, input) => server.call(member, name, input);
   const audience = { tags: ['vip'] };
 

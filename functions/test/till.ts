@@ -18,7 +18,7 @@ export const outcomesOf = async (calls) =>
 /** A shop with a cashier and a member. Actions are that cashier's, for that member, unless named. */
 export async function openTill({ server = createTestServer(), ...form } = {}) {
   const shop = await server.addChannel(form);
-  const { channel, channelId, owner } = shop;
+  const { channel, channelId } = shop;
   const [cashier, member] = await Promise.all([
     server.addStaff(channel),
     server.addMember(channel),

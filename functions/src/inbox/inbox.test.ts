@@ -2,7 +2,6 @@ import { HOUR } from '@pipfold/domain/time';
 import { countBy, range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestServer } from '../../test/testServer';
-import { readAll } from '../core/database';
 import { randomId } from '../core/random';
 import { transact } from '../core/transact';
 import { deliver } from './deliver';
