@@ -11,12 +11,10 @@ import {
   resolveRange,
 } from './range';
 
-const anyRange = fc
-  .tuple(fc.nat(3000), fc.nat(LONGEST_RANGE_DAYS - 1))
-  .map(([start, days]) => ({
-    from: addDays('2024-01-01', start),
-    to: addDays('2024-01-01', start + days),
-  }));
+const anyRange = fc.tuple(fc.nat(3000), fc.nat(LONGEST_RANGE_DAYS - 1)).map(([start, days]) => ({
+  from: addDays('2024-01-01', start),
+  to: addDays('2024-01-01', start + days),
+}));
 
 describe('resolving a range', () => {
   it.each([
