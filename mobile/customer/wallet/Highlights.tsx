@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/useTextScale';
 import { formatRelative } from '@/lib/format/dates';
 
 const ICONS = { reward: Gift, coupon: Ticket, stamps: Hourglass };
@@ -17,6 +18,7 @@ type Props = { highlights: Highlight[]; now: number };
 /** A strip of the rewards that are ready and whatever is about to expire. */
 export function Highlights({ highlights, now }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useTextScale() > 1.3;
   if (highlights.length === 0) return null;
   const isAlone = highlights.length === 1;
 
@@ -40,7 +42,8 @@ export function Highlights({ highlights, now }: Props) {
             }
             className={clsx(
               'flex-row items-center gap-3 rounded-panel border border-line bg-surface p-3 active:opacity-70',
-              isAlone ? 'flex-1' : 'w-60',
+              isLargeText ? 'w-80' : 'w-60',
+              isAlone && 'flex-1',
             )}
           >
             <IconDisc icon={ICONS[kind]} tone={tone} />

@@ -13,6 +13,7 @@ export function useWallet() {
   const { pinnedChannelIds } = usePreferences().preferences;
   const queries = [useMemberships(), useStampProgress(), useHeldCoupons()] as const;
   const [{ data: memberships }, { data: progresses }, { data: coupons }] = queries;
+  const failures = failuresOf(queries);
 
   const data = useMemo(
     () =>
@@ -22,5 +23,5 @@ export function useWallet() {
       walletCards({ memberships, progresses, coupons, pinnedChannelIds }, now),
     [memberships, progresses, coupons, pinnedChannelIds, now],
   );
-  return { data, now, ...failuresOf(queries) };
+  return { data, now, ...failures };
 }
