@@ -1,6 +1,7 @@
 import { criteriaOf, type Criteria } from '@pipfold/domain/audiences/criteria';
 import type { Audience } from '@pipfold/domain/audiences/model';
 import type { Channel } from '@pipfold/domain/channels/model';
+import { TIERS } from '@pipfold/domain/members/model';
 import type { Context } from '../core/context';
 import { countOf } from '../core/database';
 import { startOfDay } from '../core/zones';
@@ -23,7 +24,7 @@ function recencyFieldOf({ visitedAfter, lastActiveBy }: Criteria) {
 
 /**
  * The one query for an audience: the member list, the live count and Publish all run it.
- * It always names the tiers and ends on the join date, so six indexes serve all 32 combinations.
+ * It always ends on the join date, so twelve indexes serve all 32 combinations.
  */
 export function audienceQuery(context: Context, channel: ChannelZone, audience: Audience) {
   const criteria = criteriaFor(context, channel, audience);
@@ -31,7 +32,9 @@ export function audienceQuery(context: Context, channel: ChannelZone, audience: 
   const recency = recencyFieldOf(criteria);
   const sortedBy: SortField[] = recency ? [recency, 'joinedAt'] : ['joinedAt'];
 
-  let query = activeMembers(context, channel.id).where('tier', 'in', tiers);
+  let query = activeMembers(context, channel.id);
+  // Firestore multiplies tags by tiers and limits the product, so tiers are named only to narrow.
+  if (TIERS.some((tier) => !tiers.includes(tier))) query = query.where('tier', 'in', tiers);
   if (tags) query = query.where('tags', 'array-contains-any', tags);
   if (joinedFrom !== null) query = query.where('joinedAt', '>=', joinedFrom);
   if (recency && visitedAfter !== null) query = query.where(recency, '>', visitedAfter);
