@@ -2,6 +2,7 @@ import type { Member } from '@pipfold/domain/members/model';
 import { heldCards } from '@pipfold/domain/stamps/heldCards';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/lib/data/useNow';
@@ -18,12 +19,13 @@ type Props = { member: Member };
 export function MemberLoyalty({ member }: Props) {
   const { t } = useTranslation();
   const { channel, isOwner } = useOffice();
-  const cards = heldCards([], useMemberProgress(member).data ?? [], useNow());
+  const { data: runs = [], error, refetch } = useMemberProgress(member);
+  const cards = heldCards([], runs, useNow());
 
   return (
     <>
       <MemberPoints member={member} />
-      {cards.length > 0 && (
+      {(cards.length > 0 || error) && (
         <Section title={t('loyalty.member.stampCards')}>
           {cards.map((card) => (
             <HeldCardPanel key={card.key} card={card} compact={cards.length > 1}>
@@ -39,6 +41,7 @@ export function MemberLoyalty({ member }: Props) {
               )}
             </HeldCardPanel>
           ))}
+          {error && <ErrorState error={error} onRetry={() => void refetch()} />}
         </Section>
       )}
       {isOwner && <MemberHistory member={member} />}

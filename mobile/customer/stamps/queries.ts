@@ -1,13 +1,8 @@
-import { heldCards } from '@pipfold/domain/stamps/heldCards';
-import { OPEN_STATES, STAMP_LIMITS } from '@pipfold/domain/stamps/model';
-import { useDocs } from '@/lib/data/useDoc';
+import { OPEN_STATES } from '@pipfold/domain/stamps/model';
 import { useList } from '@/lib/data/useList';
-import { useNow } from '@/lib/data/useNow';
 import { useUserId } from '@/lib/session/useUser';
 
 const MOST_PROGRESSES = 1000;
-const MOST_GRANTS = 100;
-const KEPT_CURRENT = { live: true, offline: true };
 
 /** The user's unfinished and unclaimed stamp cards at every channel, in one query. */
 export const useStampProgress = () =>
@@ -20,48 +15,5 @@ export const useStampProgress = () =>
       ],
       limit: MOST_PROGRESSES,
     },
-    KEPT_CURRENT,
+    { live: true, offline: true },
   );
-
-function useOfferedCards(channelId: string) {
-  const forEveryMember = useList(
-    'stampCards',
-    {
-      where: [
-        ['channelId', '==', channelId],
-        ['status', '==', 'live'],
-        ['visibility', '==', 'members'],
-      ],
-      limit: STAMP_LIMITS.liveCards,
-    },
-    KEPT_CURRENT,
-  );
-  const grants = useList(
-    'grants',
-    {
-      where: [
-        ['userId', '==', useUserId()],
-        ['channelId', '==', channelId],
-        ['kind', '==', 'stampCard'],
-      ],
-      orderBy: ['grantedAt', 'desc'],
-      limit: MOST_GRANTS,
-    },
-    KEPT_CURRENT,
-  );
-  const grantedIds = grants.data?.map(({ campaignId }) => campaignId);
-  const granted = useDocs('stampCards', grantedIds, KEPT_CURRENT);
-
-  return [...(forEveryMember.data ?? []), ...(granted.data ?? [])].filter(
-    ({ status }) => status === 'live',
-  );
-}
-
-/** The user's stamp cards at one channel, with those not yet started at 0 of N. */
-export function useHeldCards(channelId: string) {
-  const runs = useStampProgress().data?.filter((run) => run.channelId === channelId);
-  const offered = useOfferedCards(channelId);
-  const now = useNow();
-  // Until the stamps are known, a started card would flash by as empty.
-  return runs ? heldCards(offered, runs, now) : [];
-}

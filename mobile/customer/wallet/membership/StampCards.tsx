@@ -5,10 +5,12 @@ import Gift from 'lucide-react-native/icons/gift';
 import { View } from 'react-native';
 import { StampGrid } from '@/components/StampGrid';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useHeldCards } from '@/customer/stamps/queries';
+import { errorText } from '@/lib/api/errorText';
 import { formatDateTime } from '@/lib/format/dates';
 
 function standingOf({ rewardId, stamps, stampsRequired, expiresAt, expiryDays }: HeldCard) {
@@ -27,8 +29,8 @@ type Props = { channelId: string; theme: CardTheme };
 
 /** The member's stamp cards at one channel, those not yet started included. */
 export function StampCards({ channelId, theme }: Props) {
-  const cards = useHeldCards(channelId);
-  if (cards.length === 0) return null;
+  const { cards, error, refetch } = useHeldCards(channelId);
+  if (cards.length === 0 && !error) return null;
 
   return (
     <Section title={t('wallet.membership.stampCards')}>
@@ -59,6 +61,13 @@ export function StampCards({ channelId, theme }: Props) {
           </View>
         </Panel>
       ))}
+      {error && (
+        <Notice
+          tone="warning"
+          message={errorText(error)}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
+      )}
     </Section>
   );
 }
