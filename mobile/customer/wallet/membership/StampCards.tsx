@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useHeldCards } from '@/customer/stamps/queries';
+import { useHeldCards } from '@/customer/stamps/useHeldCards';
 import { errorText } from '@/lib/api/errorText';
 import { formatDateTime } from '@/lib/format/dates';
 
