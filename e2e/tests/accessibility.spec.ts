@@ -124,7 +124,11 @@ test(
     const animations = [];
     await page.exposeFunction('reportAnimation', (name) => animations.push(name));
     await page.evaluate(() =>
-      addEventListener('animationstart', (event) => window.reportAnimation(event.animationName)),
+      addEventListener('animationstart', ({ target, animationName }) => {
+        // A still spinner is an animation that starts paused.
+        if (getComputedStyle(target).animationPlayState !== 'paused')
+          window.reportAnimation(animationName);
+      }),
     );
 
     async function tabTo(control) {
