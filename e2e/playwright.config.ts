@@ -9,6 +9,11 @@ export default defineConfig({
   fullyParallel: true,
   // Each worker runs a whole stack of its own.
   workers: 2,
+  // Emptying a stack of the demo data takes minutes, so that test gets one that is thrown away.
+  projects: [
+    { name: 'demo', testMatch: 'everyRoute.spec.ts' },
+    { name: 'empty', testIgnore: 'everyRoute.spec.ts' },
+  ],
   timeout: 180_000,
   // The first call of each function starts a process, which takes seconds on a busy computer.
   expect: { timeout: 25_000 },
