@@ -1,3 +1,4 @@
+import { audienceKeysOf } from '@pipfold/domain/audiences/keys';
 import { seatId } from '@pipfold/domain/ids';
 import { searchKeysOf } from '@pipfold/domain/members/search';
 
@@ -20,7 +21,8 @@ export function writeMembers(server, channelId, list) {
       ...fields,
     };
     const lastActiveAt = member.lastVisitAt ?? member.joinedAt;
-    return { ...member, lastActiveAt, searchKeys: searchKeysOf(member) };
+    const keys = { searchKeys: searchKeysOf(member), audienceKeys: audienceKeysOf(member) };
+    return { ...member, lastActiveAt, ...keys };
   });
   const tags = [...new Set(members.flatMap((member) => member.tags))].sort();
 

@@ -2,7 +2,7 @@ import type { Tier } from '../members/model';
 import type { Day, Instant } from '../time';
 
 export const AUDIENCE_LIMITS = {
-  /** With three tiers, this makes the 30 alternatives that one Firestore query can hold. */
+  /** Each pair of tag and tier is an alternative in one Firestore query, which holds few. */
   tags: 10,
   days: 730,
   recipients: 100_000,

@@ -28,6 +28,7 @@ export interface Membership extends MembershipCore {
 export interface Member extends MembershipCore {
   displayName: string;
   searchKeys: string[];
+  audienceKeys: string[];
   tags: string[];
   note: string;
   /** The last visit, or the join for someone who never came. */
@@ -60,7 +61,7 @@ export const MEMBER_LIMITS = {
 } as const;
 
 /** What the member list shows of a member. */
-export type ListedMember = Omit<Member, 'searchKeys' | 'note'>;
+export type ListedMember = Omit<Member, 'searchKeys' | 'audienceKeys' | 'note'>;
 
 export interface MemberPage {
   members: ListedMember[];

@@ -1,7 +1,7 @@
 import { criteriaOf, type Criteria } from '@pipfold/domain/audiences/criteria';
+import { keysMeeting } from '@pipfold/domain/audiences/keys';
 import type { Audience } from '@pipfold/domain/audiences/model';
 import type { Channel } from '@pipfold/domain/channels/model';
-import { TIERS } from '@pipfold/domain/members/model';
 import type { Context } from '../core/context';
 import { countOf } from '../core/database';
 import { startOfDay } from '../core/zones';
@@ -24,18 +24,16 @@ function recencyFieldOf({ visitedAfter, lastActiveBy }: Criteria) {
 
 /**
  * The one query for an audience: the member list, the live count and Publish all run it.
- * It always ends on the join date, so twelve indexes serve all 32 combinations.
+ * It always ends on the join date, so three indexes serve all 32 combinations.
  */
 export function audienceQuery(context: Context, channel: ChannelZone, audience: Audience) {
   const criteria = criteriaFor(context, channel, audience);
-  const { tags, tiers, joinedFrom, lastActiveBy, visitedAfter } = criteria;
+  const { joinedFrom, lastActiveBy, visitedAfter } = criteria;
   const recency = recencyFieldOf(criteria);
   const sortedBy: SortField[] = recency ? [recency, 'joinedAt'] : ['joinedAt'];
 
-  let query = activeMembers(context, channel.id);
-  // Firestore multiplies tags by tiers and limits the product, so tiers are named only to narrow.
-  if (TIERS.some((tier) => !tiers.includes(tier))) query = query.where('tier', 'in', tiers);
-  if (tags) query = query.where('tags', 'array-contains-any', tags);
+  const keys = keysMeeting(channel.id, criteria);
+  let query = context.db.members.where('audienceKeys', 'array-contains-any', keys);
   if (joinedFrom !== null) query = query.where('joinedAt', '>=', joinedFrom);
   if (recency && visitedAfter !== null) query = query.where(recency, '>', visitedAfter);
   if (recency && lastActiveBy !== null) query = query.where(recency, '<=', lastActiveBy);

@@ -122,7 +122,11 @@ describe('the recipients', () => {
 
     await addMember(VIP);
     await leave(leaves);
-    await server.db.members.doc(`${shop.channelId}_${stays.id}`).update({ tags: [] });
+    await server.call(shop.owner, 'members.update', {
+      channelId: shop.channelId,
+      userIds: [stays.id],
+      removeTags: VIP.tags,
+    });
     server.advance(DAY);
     await server.sweep();
 

@@ -47,7 +47,11 @@ describe('who can collect', () => {
     const vip = { member: { tags: ['vip'] } };
     const early = await server.addMember(shop.channel, vip);
     const couponId = await publish({ audience: { tags: ['vip'] } });
-    await server.db.members.doc(seatId(shop.channelId, early.id)).update({ tags: [] });
+    await server.call(shop.owner, 'members.update', {
+      channelId: shop.channelId,
+      userIds: [early.id],
+      removeTags: ['vip'],
+    });
 
     expect(await outcomeOf(early, couponId)).toBe('granted');
     expect(await outcomeOf(await server.addMember(shop.channel, vip), couponId)).toBe('notOffered');

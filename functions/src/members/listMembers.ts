@@ -24,7 +24,7 @@ async function scan(
   return { members, next };
 }
 
-const listed = (member: Member) => omit(member, ['searchKeys', 'note']);
+const listed = (member: Member) => omit(member, ['searchKeys', 'audienceKeys', 'note']);
 
 export const listMembers: Handler<'members.list'> = async (call, { audience, search, after }) => {
   const { channel } = call;

@@ -1,4 +1,5 @@
 import type { User } from '@pipfold/domain/account/model';
+import { audienceKeysOf } from '@pipfold/domain/audiences/keys';
 import type { Channel } from '@pipfold/domain/channels/model';
 import { memberNumberId, seatId } from '@pipfold/domain/ids';
 import { cardOf, type Member, type MembershipCore } from '@pipfold/domain/members/model';
@@ -23,9 +24,13 @@ type MemberChanges = Partial<
 
 /** The one writer of changes to a membership: it keeps the two halves in step. */
 export function updateMember(work: Work, member: Member, changes: MemberChanges): Member {
+  const changed = { ...member, ...changes };
   const all = {
     ...changes,
-    ...(changes.displayName && { searchKeys: searchKeysOf({ ...member, ...changes }) }),
+    ...(changes.displayName && { searchKeys: searchKeysOf(changed) }),
+    ...((changes.status || changes.tier || changes.tags) && {
+      audienceKeys: audienceKeysOf(changed),
+    }),
     ...('lastVisitAt' in changes && {
       lastActiveAt: changes.lastVisitAt ?? member.joinedAt,
       lapseAnswered: false,
@@ -68,6 +73,7 @@ async function createMember(work: Work, channel: Channel, user: User) {
     ...core,
     displayName: user.displayName,
     searchKeys: searchKeysOf({ displayName: user.displayName, memberNo: core.memberNo }),
+    audienceKeys: audienceKeysOf({ ...core, tags: [] }),
     tags: [],
     note: '',
     lastActiveAt: work.now,
