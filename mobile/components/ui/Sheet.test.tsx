@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import '@/lib/i18n/setup';
 import { Sheet } from './Sheet';
@@ -46,6 +46,7 @@ function openSheet(onClose = () => {}) {
   render(
     <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
       <SheetHost>
+        <Text>Behind</Text>
         <DigitsSheet onClose={onClose} />
       </SheetHost>
     </SafeAreaInsetsContext>,
@@ -66,6 +67,13 @@ it('takes back a keystroke that the field refuses', async () => {
   fireEvent.changeText(await openSheet(), 'x');
 
   expect(screen.getByLabelText('Digits')).toHaveDisplayValue('');
+});
+
+it('keeps screen readers off the screen behind it', async () => {
+  await openSheet();
+
+  const hidden = screen.UNSAFE_getAllByProps({ 'aria-hidden': true })[0];
+  expect(hidden.findByType(Text).props.children).toBe('Behind');
 });
 
 it('closes by its button and by Android’s Back, which then goes no further', async () => {

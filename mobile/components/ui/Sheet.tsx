@@ -8,6 +8,7 @@ import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/lib/platform/useBackButton';
+import { useCoverHost } from './SheetHost';
 import { useSheetBars } from './useSheetBars';
 
 const MAX_WIDTH = 520;
@@ -20,7 +21,7 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-// VoiceOver skips only the siblings of a modal view, and this one's sibling is the whole screen.
+// VoiceOver skips only the siblings of a modal view, such as a sheet that this one covers.
 function Layer({ children }: PropsWithChildren) {
   return (
     <View aria-modal className="absolute inset-0" style={{ pointerEvents: 'box-none' }}>
@@ -49,6 +50,7 @@ export function Sheet(props: SheetProps) {
   const { width } = useWindowDimensions();
   const bars = useSheetBars(props);
   useBackButton(onClose, open);
+  useCoverHost(open);
 
   useEffect(() => {
     if (!open) return;
