@@ -1,6 +1,6 @@
 import type { CouponDraft } from '@pipfold/domain/coupons/draft';
 import { DAY, MINUTE } from '@pipfold/domain/time';
-import { remove } from 'es-toolkit';
+import { randomInt, remove } from 'es-toolkit';
 import type { PipPlan } from '../openShop';
 import type { Stage } from '../stage';
 import { happens } from './chance';
@@ -27,12 +27,12 @@ async function publish(stage: Stage, cafe: Cafe, post: Post, { from }: Period) {
   await cafe.publishPip(from, { ...post.pip, endDay, couponId });
 }
 
-/** Some of those who have stopped coming leave as the period ends. */
-function partWays(stage: Stage, patrons: Patron[], { to }: Period) {
+/** Some of those who have stopped coming leave during the period. */
+function partWays(stage: Stage, patrons: Patron[], { from, to }: Period) {
   const leavers = remove(patrons, ({ appetiteAt }) => appetiteAt(to) === 0 && happens(0.07));
   return Promise.all(
-    leavers.map(({ member: { userId, channelId } }) =>
-      stage.call(to, userId, 'members.leave', { channelId }),
+    leavers.map(({ member: { userId, channelId, lastVisitAt } }) =>
+      stage.call(randomInt(Math.max(from, lastVisitAt ?? from), to), userId, 'members.leave', { channelId }),
     ),
   );
 }
