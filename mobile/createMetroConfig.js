@@ -8,8 +8,9 @@ function createMetroConfig(projectRoot) {
   // The browser's QR decoder ships with the app instead of coming from a CDN.
   config.resolver.assetExts.push('wasm');
   // A module runs when it is first used, so start-up pays only for what the Wallet draws.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+  // For the web, Babel compiles the imports, because it can defer re-exports too.
+  config.transformer.getTransformOptions = async (_, { platform }) => ({
+    transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
   });
 
   return withNativeWind(config, {

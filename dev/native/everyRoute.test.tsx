@@ -2,14 +2,17 @@ import { request } from 'node:http';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { Refusal } from '@pipfold/domain/refusals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ExpoRoot } from 'expo-router';
-import { act, getMockContext, render, screen } from 'expo-router/testing-library';
+import { act, getMockContext, render, screen, waitFor } from 'expo-router/testing-library';
 import { t } from 'i18next';
+import { BackHandler } from 'react-native';
 import { loadBackend } from '@/lib/firebase/load';
 import '@/lib/i18n/setup';
 import { provideServices } from '@/lib/services';
 import { useSession } from '@/lib/session/useSession';
 import '@/shell/deferredScreens';
+import { Launch } from '@/shell/Launch';
 import { DEMO_LOGINS } from '../demoLogins';
 import { fakeRegister } from '../fakePush';
 import { routesIn, withParams } from '../routes';
@@ -65,7 +68,9 @@ async function visit(route, config = { mapsKey: null }) {
   useSession.setState({ userId, channelId: null });
   provideServices({ config, push: { available: true, register: fakeRegister } });
 
-  render(<ExpoRoot context={getMockContext(APP_FOLDER)} location={withParams(route, params)} />);
+  render(<ExpoRoot context={getMockContext(APP_FOLDER)} location={withParams(route, params)} />, {
+    wrapper: Launch,
+  });
   await loaded();
 }
 
@@ -88,4 +93,29 @@ it.each(routesIn(APP_FOLDER))('%s renders on the demo data', async (route) => {
 it('/explore renders with a Google Maps key', async () => {
   await visit('/explore', { mapsKey: 'key' });
   expectWorkingScreen();
+});
+
+it('draws the saved cards with no router and no Firebase', async () => {
+  await visit('/');
+  const number = screen.getAllByText(/^No\. \d{6}$/)[0].props.children;
+  const saved = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await waitFor(async () => expect(await saved()).toContain('couponInstances'), { timeout: 9000 });
+  screen.unmount();
+  loadBackend.mockClear();
+
+  render(<Launch />);
+  await loaded();
+
+  expect(screen.getByText(number, { includeHiddenElements: true })).toBeTruthy();
+  expect(loadBackend).not.toHaveBeenCalled();
+});
+
+it('takes Android’s Back from a screen that a link opened to the Wallet', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await visit('/pip/[pipId]');
+
+  act(() => void expect(listen.mock.calls.findLast(([, onBack]) => onBack())).toBeDefined());
+  await loaded();
+
+  expect(screen.getByRole('heading', { name: 'Wallet' })).toBeTruthy();
 });

@@ -1,13 +1,14 @@
 import { Redirect, useNavigation, usePathname } from 'expo-router';
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Tabs } from 'expo-router/js-tabs';
 import { useState } from 'react';
 import { useUnreadCount } from '@/customer/inbox/useUnreadCount';
+import { RoutedScreen } from '@/lib/inView';
 import { useSession } from '@/lib/session/useSession';
 import { CUSTOMER_TABS, OFFICE_HOME } from './destinations';
-import { TabBar } from './TabBar';
+import { controlsOf, TabBar, type TabControls } from './TabBar';
 
-function CustomerTabBar(bar: BottomTabBarProps) {
-  return <TabBar {...bar} tabs={CUSTOMER_TABS} unread={{ inbox: useUnreadCount() }} />;
+export function CustomerTabBar(controls: TabControls) {
+  return <TabBar {...controls} tabs={CUSTOMER_TABS} unread={{ inbox: useUnreadCount() }} />;
 }
 
 /** The customer's four tabs. The app starts here, and moves on if it was left in a channel's mode. */
@@ -20,6 +21,10 @@ export function CustomerTabs() {
 
   if (reopensOffice) return <Redirect href={OFFICE_HOME} />;
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <CustomerTabBar {...bar} />} />
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={(screen) => <RoutedScreen {...screen} />}
+      tabBar={(bar) => <CustomerTabBar {...controlsOf(bar)} />}
+    />
   );
 }

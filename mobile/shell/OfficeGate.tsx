@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { RoutedScreen } from '@/lib/inView';
 import { useOffice } from '@/lib/session/useOffice';
 
 const OPEN_TO_STAFF = ['(tabs)', 'scan', 'members', 'member/[userId]'];
@@ -10,7 +11,7 @@ type Props = { route: { name: string }; children: ReactNode };
 export function OfficeGate({ route, children }: Props) {
   const { isOwner } = useOffice();
   return isOwner || OPEN_TO_STAFF.includes(route.name) ? (
-    children
+    <RoutedScreen>{children}</RoutedScreen>
   ) : (
     <Redirect href="/office/scan" />
   );

@@ -3,7 +3,7 @@ import { useIsWide } from '@/components/ui/useIsWide';
 import { useOffice } from '@/lib/session/useOffice';
 import { OFFICE_TABS } from './destinations';
 import { OfficeGate } from './OfficeGate';
-import { TabBar } from './TabBar';
+import { controlsOf, TabBar } from './TabBar';
 
 /** The owner's or the staff's tabs. In a wide window the sidebar stands in for the bar. */
 export function OfficeTabs() {
@@ -15,7 +15,9 @@ export function OfficeTabs() {
       screenOptions={{ headerShown: false }}
       screenLayout={(screen) => <OfficeGate {...screen} />}
       tabBar={(bar) =>
-        !isWide && <TabBar {...bar} tabs={isOwner ? OFFICE_TABS.owner : OFFICE_TABS.staff} />
+        !isWide && (
+          <TabBar {...controlsOf(bar)} tabs={isOwner ? OFFICE_TABS.owner : OFFICE_TABS.staff} />
+        )
       }
     />
   );

@@ -8,6 +8,7 @@ import {
   useSegments,
 } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { RoutedScreen } from '@/lib/inView';
 import { useNotifications } from '@/lib/notifications/useNotifications';
 import { useUser, useUserId } from '@/lib/session/useUser';
 import { awaitPath, takeAwaitedPath } from './awaitedPath';
@@ -40,7 +41,10 @@ function SignedInStack() {
   }, []);
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={(screen) => <RoutedScreen {...screen} />}
+    >
       <Stack.Screen name="(customer)" />
     </Stack>
   );

@@ -2,26 +2,33 @@ import { clsx } from 'clsx';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Tab } from './destinations';
 
 const LARGEST_BADGE = 9;
 
-type Props = BottomTabBarProps & {
+export type TabControls = { current?: string; onOpen?: (route: string) => void };
+
+export const controlsOf = ({ state, navigation }: BottomTabBarProps): TabControls => ({
+  current: state.routes[state.index]?.name,
+  onOpen(route) {
+    const target = state.routes.find(({ name }) => name === route)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(route);
+  },
+});
+
+type Props = TabControls & {
   tabs: readonly Tab[];
   unread?: Partial<Record<Tab['name'], number>>;
 };
 
 /** The bar of tabs at the foot of the screen, for customers, owners and staff alike. */
-export function TabBar({ tabs, unread, state, navigation, insets }: Props) {
+export function TabBar({ tabs, unread, current, onOpen }: Props) {
   const { t } = useTranslation();
-
-  const open = (route: string) => {
-    const target = state.routes.find(({ name }) => name === route)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(route);
-  };
+  const insets = useSafeAreaInsets();
 
   return (
     <View
@@ -32,7 +39,7 @@ export function TabBar({ tabs, unread, state, navigation, insets }: Props) {
     >
       <View role="tablist" className="w-full max-w-narrow flex-row self-center">
         {tabs.map(({ name, route, icon }) => {
-          const selected = state.routes[state.index]?.name === route;
+          const selected = route === current;
           const tone = selected ? 'accent' : 'muted';
           const label = t(`common.nav.${name}`);
           const count = unread?.[name] ?? 0;
@@ -42,7 +49,7 @@ export function TabBar({ tabs, unread, state, navigation, insets }: Props) {
               role="tab"
               aria-selected={selected}
               aria-label={count > 0 ? t('common.nav.unread', { name: label, count }) : label}
-              onPress={() => open(route)}
+              onPress={() => onOpen?.(route)}
               className="flex-1 items-center gap-[2px] py-[7px] active:opacity-60"
             >
               <View

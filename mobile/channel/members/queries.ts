@@ -5,10 +5,10 @@ import type { PageCursor } from '@pipfold/domain/paging';
 import { SECOND } from '@pipfold/domain/time';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 import { callOperation } from '@/lib/api/callOperation';
 import { queryKeys } from '@/lib/data/queryKeys';
 import { useDoc } from '@/lib/data/useDoc';
+import { useIsInView } from '@/lib/inView';
 import { useOffice } from '@/lib/session/useOffice';
 import { useChannelTags } from '../audiences/queries';
 
@@ -42,7 +42,7 @@ export function useMemberList(audience: Audience, search: string) {
     select: combine,
     // An owner who is waiting for a first member should see them at once, and looking is cheap.
     staleTime: ({ state }) => (state.data?.pages[0]?.count === 0 ? 0 : 30 * SECOND),
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   });
 }
 

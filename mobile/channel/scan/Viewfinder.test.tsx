@@ -8,7 +8,7 @@ const mockAsk = jest.fn();
 let mockFocused;
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-router', () => ({ useIsFocused: () => mockFocused }));
+jest.mock('@/lib/inView', () => ({ useIsInView: () => mockFocused }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   useCameraPermissions: () => [null, mockAsk, mockAsk],

@@ -1,5 +1,4 @@
 import { CameraView } from 'expo-camera';
-import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useEffect, useRef, useState } from 'react';
@@ -12,6 +11,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/components/ui/useIsWide';
+import { useIsInView } from '@/lib/inView';
 import { fixedColors } from '@/lib/theme/tokens';
 import { useCamera } from './useCamera';
 
@@ -28,7 +28,7 @@ type Props = {
 export function Viewfinder({ onCode, checking }: Props) {
   const { t } = useTranslation();
   const camera = useCamera();
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const isWide = useIsWide();
   const [torch, setTorch] = useState(false);
 
@@ -58,7 +58,7 @@ export function Viewfinder({ onCode, checking }: Props) {
 
   return (
     <View className="max-h-[620px] min-h-[260px] grow items-center justify-center overflow-hidden rounded-sheet border border-line bg-black py-14">
-      {camera.state === 'ready' && isFocused && (
+      {camera.state === 'ready' && isInView && (
         <View aria-hidden className="absolute inset-0">
           <CameraView
             style={StyleSheet.absoluteFill}

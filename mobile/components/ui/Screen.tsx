@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsInView } from '@/lib/inView';
 import { useTabTitle } from '@/lib/platform/browserTab';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -30,7 +30,7 @@ export function Screen({
   children,
   ...header
 }: Props) {
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const insets = useSafeAreaInsets();
   const isRoomy = useIsWide() && width === 'wide';
   const column = clsx('w-full self-center', WIDTHS[width], isRoomy && 'px-4');
@@ -40,7 +40,7 @@ export function Screen({
     <View
       role="main"
       // A browser would let the keyboard wander into the tabs that lie behind.
-      className={clsx('flex-1 bg-page', !isFocused && 'web:invisible')}
+      className={clsx('flex-1 bg-page', !isInView && 'web:invisible')}
       // Under a tab's first screen, the tab bar clears the home bar.
       style={{
         paddingTop: insets.top,

@@ -1,12 +1,8 @@
 import { clsx } from 'clsx';
-import { router, usePathname } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AccountButtons } from '@/shell/AccountButtons';
-import { homeOf } from '@/shell/destinations';
-import { IconButton } from './IconButton';
+import { BackButton } from '@/shell/BackButton';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
 
@@ -22,17 +18,13 @@ export type ScreenHeaderProps = {
 
 /** A screen's title with its buttons. */
 export function ScreenHeader({ title, subtitle, root, actions }: ScreenHeaderProps) {
-  const { t } = useTranslation();
   const isWide = useIsWide();
   const { width } = useWindowDimensions();
   const hasLargeTitle = isWide || (root && width >= LARGE_TITLE_FROM);
-  const pathname = usePathname();
-  // A screen that a link opened has nothing behind it.
-  const goBack = () => (router.canGoBack() ? router.back() : router.replace(homeOf(pathname)));
 
   return (
     <View className={clsx('flex-row items-center gap-3 px-4', isWide ? 'pb-4 pt-7' : 'py-3')}>
-      {!root && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
+      {!root && <BackButton />}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
         <View className={root ? 'min-w-[8rem] flex-1' : 'min-w-[6rem] flex-1'}>
           <Text

@@ -2,10 +2,10 @@ import { couponQr } from '@pipfold/domain/counter/qr';
 import { REDEEM_CODE_LIFETIME } from '@pipfold/domain/coupons/model';
 import { SECOND } from '@pipfold/domain/time';
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { callOperation } from '@/lib/api/callOperation';
 import { queryKeys } from '@/lib/data/queryKeys';
+import { useIsInView } from '@/lib/inView';
 
 // The next code is asked for just before this one ends, so that there is no gap between them.
 const HANDOVER = 1.5 * SECOND;
@@ -28,7 +28,7 @@ export function useRedeemCode(instanceId: string) {
     refetchInterval: REDEEM_CODE_LIFETIME - HANDOVER,
     staleTime: 0,
     gcTime: 0,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   });
   const timeLeft = REDEEM_CODE_LIFETIME - useElapsed(dataUpdatedAt);
 

@@ -10,12 +10,12 @@ import {
 import type { Circle } from '@pipfold/domain/places/geo';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { orderBy, uniqBy } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 import { useMemberships } from '@/customer/wallet/useMemberships';
 import { queryKeys } from '@/lib/data/queryKeys';
 import { useDocs } from '@/lib/data/useDoc';
 import { useNow } from '@/lib/data/useNow';
 import { loadBackend } from '@/lib/firebase/load';
+import { useIsInView } from '@/lib/inView';
 
 const USUAL_SHOPS = 3;
 
@@ -44,7 +44,7 @@ function useShelf(shelf: Shelf, circle: Circle, category: Category | null) {
     initialPageParam: start,
     getNextPageParam: (search) => (search.unread.length > 0 ? search : undefined),
     select: ({ pages }) => settledChannels(pages.at(-1) ?? start),
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   });
 }
 

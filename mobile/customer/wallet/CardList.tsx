@@ -3,17 +3,23 @@ import { highlightsOf } from '@pipfold/domain/wallet/highlights';
 import { clsx } from 'clsx';
 import { router, useScrollToTop } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useRef, useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsRouted } from '@/lib/inView';
 import { Highlights } from './Highlights';
 import { MembershipCard } from './MembershipCard';
 import { StackedCard } from './StackedCard';
 import { FULL_FACES, walletRows, type WalletRow } from './walletRows';
 
 const SEARCH_FROM = 6;
+
+function ScrollToTopOnTabPress({ list }: { list: RefObject<FlatList | null> }) {
+  useScrollToTop(list);
+  return null;
+}
 
 type Props = { cards: WalletCard[]; now: number };
 
@@ -22,7 +28,7 @@ export function CardList({ cards, now }: Props) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const list = useRef<FlatList>(null);
-  useScrollToTop(list);
+  const isRouted = useIsRouted();
 
   // Not a PagedList: FlatList draws its first rows without measuring, and adds no code to start-up.
   return (
@@ -45,6 +51,7 @@ export function CardList({ cards, now }: Props) {
       )}
       ListHeaderComponent={
         <>
+          {isRouted && <ScrollToTopOnTabPress list={list} />}
           {(cards.length >= SEARCH_FROM || search !== '') && (
             <SearchField
               label={t('wallet.search')}

@@ -1,7 +1,7 @@
 import type { InputOf, OperationName } from '@pipfold/domain/operations';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { queryKeys } from '../data/queryKeys';
+import { useIsInView } from '../inView';
 import { callOperation } from './callOperation';
 
 interface Options {
@@ -22,6 +22,6 @@ export function useOperationQuery<Name extends OperationName>(
     queryKey: queryKeys.operation(name, input),
     queryFn: input ? () => callOperation(name, input) : skipToken,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   });
 }

@@ -1,6 +1,6 @@
 import type { CollectionName, Collections } from '@pipfold/domain/collections';
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsInView } from '../inView';
 import { readQuery, type ReadOptions } from './readQuery';
 
 /** One document, or null if it is missing or not ours to read. It waits while `id` is unset. */
@@ -11,7 +11,7 @@ export function useDoc<Name extends CollectionName>(
 ) {
   return useQuery({
     ...readQuery<Collections[Name] | null>(id ? { collection, id } : null, options),
-    subscribed: useIsFocused() || Boolean(options.live),
+    subscribed: useIsInView() || Boolean(options.live),
   });
 }
 
@@ -23,7 +23,7 @@ export function useDocs<Name extends CollectionName>(
 ) {
   const results = useQueries({
     queries: [...new Set(ids)].map((id) => readQuery<object | null>({ collection, id }, options)),
-    subscribed: useIsFocused() || Boolean(options.live),
+    subscribed: useIsInView() || Boolean(options.live),
   });
   const answered = ids && results.every(({ data }) => data !== undefined);
   return {

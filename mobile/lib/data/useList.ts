@@ -1,6 +1,6 @@
 import type { CollectionName, Collections } from '@pipfold/domain/collections';
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsInView } from '../inView';
 import { readQuery, type ReadOptions } from './readQuery';
 import type { ListSpec } from './specs';
 
@@ -12,6 +12,6 @@ export function useList<Name extends CollectionName>(
 ) {
   return useQuery({
     ...readQuery<Collections[Name][]>(spec && { collection, ...spec }, options),
-    subscribed: useIsFocused() || Boolean(options.live),
+    subscribed: useIsInView() || Boolean(options.live),
   });
 }

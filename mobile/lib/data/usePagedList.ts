@@ -1,7 +1,7 @@
 import type { CollectionName, Collections } from '@pipfold/domain/collections';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { loadBackend } from '../firebase/load';
+import { useIsInView } from '../inView';
 import { queryKeys } from './queryKeys';
 import type { ListRead, ListSpec } from './specs';
 
@@ -28,6 +28,6 @@ export function usePagedList<Name extends CollectionName>(
       return last && [last[spec.orderBy[0] as keyof Doc], last.id];
     },
     select: flatten<Doc>,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   });
 }

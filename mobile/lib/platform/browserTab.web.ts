@@ -1,25 +1,26 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useEffect } from 'react';
+import { useIsInView } from '../inView';
 
 /** Names the browser's tab after the screen in front. */
 export function useTabTitle(title: string) {
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   useEffect(() => {
-    if (isFocused) document.title = t('common.pageTitle', { title });
-  }, [isFocused, title]);
+    if (isInView) document.title = t('common.pageTitle', { title });
+  }, [isInView, title]);
 }
 
 /** Has the browser ask before the tab is closed, and hands its Back button to the router. */
 export function useCloseWarning(active: boolean) {
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   useEffect(() => {
     if (!active) return;
     const warn = (event: BeforeUnloadEvent) => event.preventDefault();
     // The browser's own Back replaces the whole navigation state, which no screen can refuse.
     const reroute = (event: NavigateEvent) => {
       const isBack = event.navigationType === 'traverse' && event.userInitiated;
-      if (!isFocused || !isBack || !event.cancelable || !router.canGoBack()) return;
+      if (!isInView || !isBack || !event.cancelable || !router.canGoBack()) return;
       event.preventDefault();
       router.back();
     };
@@ -28,5 +29,5 @@ export function useCloseWarning(active: boolean) {
     window.addEventListener('beforeunload', warn, { signal: listening.signal });
     window.navigation?.addEventListener('navigate', reroute, { signal: listening.signal });
     return () => listening.abort();
-  }, [active, isFocused]);
+  }, [active, isInView]);
 }

@@ -3,9 +3,9 @@ import {
   restoreSystemBrightnessAsync,
   setBrightnessAsync,
 } from 'expo-brightness';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState, Platform } from 'react-native';
+import { useIsInView } from '../inView';
 
 let usualLevel = 1;
 let lastChange = Promise.resolve();
@@ -30,12 +30,12 @@ function watchAppState(onChange: () => void) {
 
 /** Lights the screen fully while a code is in front of the person, so that a scanner reads it. */
 export function useFullBrightness() {
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const isActive = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
 
   useEffect(() => {
-    if (!isFocused || !isActive) return;
+    if (!isInView || !isActive) return;
     enqueue(raise);
     return () => enqueue(restore);
-  }, [isFocused, isActive]);
+  }, [isInView, isActive]);
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { createQueryClient } from '../data/queryClient';
 import { useSession } from './useSession';
 
 /** Raise this when a cached document changes shape. The cache is then read afresh from Firestore. */
@@ -8,10 +9,9 @@ const CACHE_VERSION = '1';
 
 const keyOf = (userId: string | null) => `pipfold.cache.${userId}`;
 
-/** Keeps one account's `offline` queries on disk. */
-export const accountCache = (
-  userId: string | null,
-): PersistQueryClientProviderProps['persistOptions'] => ({
+/** One account's queries, of which the `offline` ones are kept on disk. */
+export const accountCache = (userId: string | null): PersistQueryClientOptions => ({
+  queryClient: createQueryClient(),
   buster: CACHE_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {

@@ -1,14 +1,10 @@
 import { focusManager, useIsRestoring } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useState, type ReactNode } from 'react';
-import { createQueryClient } from '../data/queryClient';
+import { useEffect } from 'react';
 import { syncClock } from '../data/useNow';
 import { useOnline } from '../data/useOnline';
 import { loadBackend } from '../firebase/load';
-import { accountCache, wipeAccountCache } from './accountCache';
+import { wipeAccountCache } from './accountCache';
 import { useSession } from './useSession';
-
-type Props = { children: ReactNode };
 
 function adoptUser(userId: string | null) {
   const previous = useSession.getState().userId;
@@ -18,7 +14,7 @@ function adoptUser(userId: string | null) {
 }
 
 /** Follows Firebase's sign-in, once the saved Wallet has been drawn without it. */
-function FirebaseSession() {
+export function useFirebaseSession() {
   const online = useOnline();
   const isRestoring = useIsRestoring();
   useEffect(() => {
@@ -35,28 +31,4 @@ function FirebaseSession() {
       void watching.then((stop) => stop?.());
     };
   }, [online, isRestoring]);
-  return null;
-}
-
-function AccountScope({ userId, children }: Props & { userId: string | null }) {
-  const [client] = useState(createQueryClient);
-  const [persistOptions] = useState(() => accountCache(userId));
-  useEffect(() => () => client.clear(), [client]);
-
-  return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
-      <FirebaseSession />
-      {children}
-    </PersistQueryClientProvider>
-  );
-}
-
-/** Gives each account a cache of its own, and starts everything below afresh when the account changes. */
-export function SessionProvider({ children }: Props) {
-  const userId = useSession((session) => session.userId);
-  return (
-    <AccountScope key={userId} userId={userId}>
-      {children}
-    </AccountScope>
-  );
 }
