@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -20,17 +20,23 @@ function Chapter({ title, children }: { title: string; children: ReactNode }) {
 
 type Props = { description: ReportDescription };
 
-/** A report on screen. Its charts are drawn again only when the figures change. */
-export const ReportView = memo(function ReportView({ description }: Props) {
+const Charts = memo(function Charts({ description: { isEmpty, chapters } }: Props) {
+  return chapters.map(({ title, blocks }) => {
+    // An empty range has said so once, and keeps only the blocks that have something to show.
+    const shown = blocks.filter(({ empty }) => !(isEmpty && empty));
+    return shown.length === 0 ? null : (
+      <Chapter key={title} title={title}>
+        <BlockPanels blocks={shown} />
+      </Chapter>
+    );
+  });
+});
+
+/** A report on screen. Its headlines do not wait for the charts, which are slow to draw. */
+export function ReportView({ description }: Props) {
   const { t } = useTranslation();
-  const { isEmpty, headlines, insights } = description;
-  // An empty range has said so once, and keeps only the blocks that have something to show.
-  const chapters = description.chapters
-    .map(({ title, blocks }) => ({
-      title,
-      blocks: blocks.filter(({ empty }) => !(isEmpty && empty)),
-    }))
-    .filter(({ blocks }) => blocks.length > 0);
+  const { headlines, insights } = description;
+  const charted = useDeferredValue<ReportDescription | null>(description, null);
 
   return (
     <>
@@ -40,11 +46,7 @@ export const ReportView = memo(function ReportView({ description }: Props) {
           <Insights insights={insights} />
         </Chapter>
       )}
-      {chapters.map(({ title, blocks }) => (
-        <Chapter key={title} title={title}>
-          <BlockPanels blocks={blocks} />
-        </Chapter>
-      ))}
+      {charted && <Charts description={charted} />}
     </>
   );
-});
+}
