@@ -35,6 +35,19 @@ test('the app reopens in the mode it was left in', async ({ open }) => {
   }
 });
 
+test('an empty Wallet leads an owner to their shop, and a newcomer to making one', async ({
+  open,
+  newPerson,
+}) => {
+  const owner = await open(shop.owner);
+  await owner.getByRole('button', { name: /Open Corner Café/ }).click();
+  await expect(owner).toHaveURL('/office/dashboard');
+
+  const newcomer = await open(await newPerson());
+  await newcomer.getByRole('button', { name: /Do you run a shop/ }).click();
+  await expect(newcomer).toHaveURL('/new-channel');
+});
+
 test('an address opened before sign-in is reached after it, even across a restart', async ({
   page,
 }) => {

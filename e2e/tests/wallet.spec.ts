@@ -91,6 +91,10 @@ test('among 100 cards, one is found by search and pinned to the top', async ({
 
   await expect(cards.filter({ hasText: 'Corner CaféPinned' })).toBeInViewport({ ratio: 1 });
   expect((await savedUser(db)).pinnedChannelIds).toEqual([channelId]);
+
+  await tap(page, 'Show my code');
+  await tap(page, 'Show all 100');
+  await expect(page.getByRole('button', { name: /\d{6}$/ })).toHaveCount(100);
 });
 
 test('a membership shows its stamps, the way to the next tier and its history', async ({

@@ -40,7 +40,7 @@ export function EmptyState({ icon, title, message, action, compact }: Props) {
           {...action}
           variant={compact ? 'tinted' : 'primary'}
           size={compact ? 'sm' : 'md'}
-          className="min-w-[128px] max-w-full"
+          className={clsx('max-w-full', compact ? 'min-w-[128px]' : 'min-w-[168px]')}
         />
       )}
     </View>

@@ -1,23 +1,18 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChannelLogo } from '@/components/ChannelLogo';
 import { FoldedCard } from '@/components/FoldedCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/lib/session/useUser';
+import { MemberNumbers } from './MemberNumbers';
 import { MemberQr } from './MemberQr';
 import { MembershipCard } from './MembershipCard';
 import { ResetCode } from './ResetCode';
 import { useGainedCard } from './useGainedCard';
 import { useWallet } from './useWallet';
-
-const NUMBERS_SHOWN = 5;
 
 /** The one code that every till scans. The card that a scan changes appears below it. */
 export function MemberCodeScreen() {
@@ -48,25 +43,7 @@ export function MemberCodeScreen() {
           </Section>
         </View>
       )}
-      {cards && cards.length > 0 && (
-        <Section title={t('wallet.code.numbers')} hint={t('wallet.code.numbersHint')}>
-          <RowGroup>
-            {cards.slice(0, NUMBERS_SHOWN).map(({ id, channel, channelId, memberNo }) => (
-              <ListRow
-                key={id}
-                title={channel.name}
-                leading={<ChannelLogo channel={channel} size={32} />}
-                trailing={
-                  <Text variant="heading" className="tracking-[1px]">
-                    {memberNo}
-                  </Text>
-                }
-                onPress={() => router.push(`/membership/${channelId}`)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      {cards && cards.length > 0 && <MemberNumbers cards={cards} />}
       <ResetCode />
     </Screen>
   );

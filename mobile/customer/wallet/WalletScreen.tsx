@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { shadows } from '@/lib/theme/tokens';
 import { CardList } from './CardList';
+import { EmptyWallet } from './EmptyWallet';
 import { useGainedCard } from './useGainedCard';
 import { useWallet } from './useWallet';
 
@@ -29,19 +28,7 @@ export function WalletScreen() {
             <Skeleton className="h-44 rounded-card" />
           </View>
         }
-        empty={
-          <ScrollView contentContainerClassName="pb-20">
-            <EmptyState
-              icon={WalletCards}
-              title={t('wallet.empty.title')}
-              message={t('wallet.empty.message')}
-              action={{
-                label: t('wallet.empty.action'),
-                onPress: () => router.navigate('/explore'),
-              }}
-            />
-          </ScrollView>
-        }
+        empty={<EmptyWallet />}
       >
         {(cards) => <CardList cards={cards} now={wallet.now} />}
       </QueryView>
