@@ -2,7 +2,6 @@ import { request } from 'node:http';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { Refusal } from '@pipfold/domain/refusals';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ExpoRoot } from 'expo-router';
 import { act, getMockContext, render, screen, waitFor } from 'expo-router/testing-library';
 import { t } from 'i18next';
@@ -10,6 +9,7 @@ import { BackHandler } from 'react-native';
 import { loadBackend } from '@/lib/firebase/load';
 import '@/lib/i18n/setup';
 import { provideServices } from '@/lib/services';
+import { accountCache } from '@/lib/session/accountCache';
 import { useSession } from '@/lib/session/useSession';
 import '@/shell/deferredScreens';
 import { Launch } from '@/shell/Launch';
@@ -98,7 +98,8 @@ it('/explore renders with a Google Maps key', async () => {
 it('draws the saved cards with no router and no Firebase', async () => {
   await visit('/');
   const number = screen.getAllByText(/^No\. \d{6}$/)[0].props.children;
-  const saved = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const { persister } = accountCache(useSession.getState().userId);
+  const saved = async () => JSON.stringify(await persister.restoreClient());
   await waitFor(async () => expect(await saved()).toContain('couponInstances'), { timeout: 9000 });
   screen.unmount();
   loadBackend.mockClear();

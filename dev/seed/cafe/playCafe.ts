@@ -32,7 +32,9 @@ function partWays(stage: Stage, patrons: Patron[], { from, to }: Period) {
   const leavers = remove(patrons, ({ appetiteAt }) => appetiteAt(to) === 0 && happens(0.07));
   return Promise.all(
     leavers.map(({ member: { userId, channelId, lastVisitAt } }) =>
-      stage.call(randomInt(Math.max(from, lastVisitAt ?? from), to), userId, 'members.leave', { channelId }),
+      stage.call(randomInt(Math.max(from, lastVisitAt ?? from), to), userId, 'members.leave', {
+        channelId,
+      }),
     ),
   );
 }
