@@ -4,6 +4,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     silent: 'passed-only',
+    // Server tests mostly wait for the emulator, so even two cores keep three busy.
+    maxWorkers: 3,
     projects: [
       {
         resolve: { alias: { '@': path.join(import.meta.dirname, 'mobile') } },
@@ -20,6 +22,8 @@ export default defineConfig({
           include: ['{functions,dev/checks}/**/*.test.ts'],
           setupFiles: 'dev/checks/serverTestFile.ts',
           globalSetup: 'dev/checks/serverTestEmulators.ts',
+          // Each file has an emulator project of its own, so they can share one loaded server.
+          isolate: false,
           // Colliding transactions back off for seconds on the emulator.
           testTimeout: 120_000,
           hookTimeout: 120_000,

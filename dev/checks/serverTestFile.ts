@@ -1,5 +1,5 @@
-import { getApps } from 'firebase-admin/app';
-import { afterAll } from 'vitest';
+import { deleteApp, getApps } from 'firebase-admin/app';
+import { afterAll, vi } from 'vitest';
 import { urlsAt } from '../addresses';
 import { emulatorEnv } from '../stack/emulatorEnv';
 import { serverTestOffset } from '../stack/ports';
@@ -9,8 +9,10 @@ import { saveIndexUsage } from './indexUsage';
 Object.assign(process.env, emulatorEnv(serverTestOffset()));
 
 afterAll(async () => {
-  for (const { options } of getApps()) {
-    if (options.projectId)
-      await saveIndexUsage(urlsAt(serverTestOffset()).firestore, options.projectId);
+  vi.restoreAllMocks();
+  for (const app of getApps()) {
+    const { projectId } = app.options;
+    if (projectId) await saveIndexUsage(urlsAt(serverTestOffset()).firestore, projectId);
+    await deleteApp(app);
   }
 });

@@ -14,6 +14,9 @@ const ROUNDS = [
   [['test:e2e', 'test:indexes']],
 ];
 
+// These emulators end before Java's optimising compiler has earned back its time.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
+
 await runCommand(async ({ onStop }) => {
   // Asked for now, so that a missing browser is not found minutes from now.
   chromiumOptions();

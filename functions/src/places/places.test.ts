@@ -7,6 +7,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { createTestServer, expectRefusal } from '../../test/testServer';
 import { cutShores, signedArea } from './cutShores';
 
+// An earlier file may have loaded the place data.
+vi.hoisted(() => vi.resetModules());
 vi.mock('node:zlib', { spy: true });
 
 const server = createTestServer();
